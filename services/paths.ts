@@ -1,0 +1,62 @@
+export const PATHS = {
+  auth: {
+    code: '/auth/code',
+    signIn: '/auth/signin',
+    refresh: '/auth/refresh',
+    signOut: '/auth/signout',
+  },
+  me: {
+    account: '/me',
+    nickname: '/me/nickname',
+    avatar: '/me/avatar',
+    export: '/me/export',
+    deletionPreview: '/me/deletion-preview',
+    recommendations: '/me/recommendations',
+    dismissal: (perfumeId: string) => `/me/dismissals/${perfumeId}`,
+    similarUsers: '/me/similar-users',
+  },
+  deletions: {
+    status: (receiptKey: string) => `/deletions/${receiptKey}`,
+    page: (receiptKey: string) => `/delete-account/receipt/${receiptKey}`,
+  },
+  tests: '/tests',
+  perfumes: {
+    search: '/perfumes',
+    trending: '/perfumes/trending',
+    detail: (id: string) => `/perfumes/${id}`,
+    similar: (id: string) => `/perfumes/${id}/similar`,
+    reviews: (id: string) => `/perfumes/${id}/reviews`,
+  },
+  brands: '/brands',
+  notes: '/notes',
+  banners: '/banners',
+  collectionItem: (perfumeId: string) => `/collection/${perfumeId}`,
+  reviews: {
+    create: '/reviews',
+    detail: (id: string) => `/reviews/${id}`,
+    comments: (id: string) => `/reviews/${id}/comments`,
+  },
+  comments: {
+    create: '/comments',
+    detail: (id: string) => `/comments/${id}`,
+  },
+  users: {
+    profile: (id: string) => `/users/${id}`,
+    collection: (id: string) => `/users/${id}/collection`,
+    reviews: (id: string) => `/users/${id}/reviews`,
+  },
+  follows: {
+    create: '/follows',
+    detail: (followeeId: string) => `/follows/${followeeId}`,
+  },
+  reports: '/reports',
+  admin: {
+    reports: '/admin/reports',
+    hide: '/admin/reports/hide',
+    restore: '/admin/reports/restore',
+    banners: '/admin/banners',
+    banner: (id: string) => `/admin/banners/${id}`,
+    bannerOrder: '/admin/banner-order',
+    bannerImages: '/admin/banner-images',
+  },
+} as const;

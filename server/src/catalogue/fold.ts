@@ -1,0 +1,19 @@
+/** Letters that Unicode does not decompose into a base and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { æ: 'ae', œ: 'oe', ø: 'o', ß: 'ss', ł: 'l', ı: 'i' };
+
+/** The words of a text, without case, accents or punctuation. */
+export function foldWords(text: string): string[] {
+  const plain = text
+    .replace(/™/g, '')
+    .replace(/\bn°/gi, 'no ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[æœøßłı]/g, letter => PLAIN_LETTERS[letter]);
+  return plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Also drops spacing, so that "Oak moss" is "oakmoss" and "J'adore" is "j-adore". */
+export function fold(text: string): string {
+  return foldWords(text).join('');
+}

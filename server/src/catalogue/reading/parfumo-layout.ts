@@ -1,0 +1,74 @@
+import { isSideProduct } from '../product-form';
+import { type CellReader, type Layout, RowError } from './layout';
+import { PLANTED_NOTES } from './planted-notes';
+
+const NOTE_HEADERS = ['Top_Notes', 'Middle_Notes', 'Base_Notes'];
+
+function isFabricated(cell: CellReader): boolean {
+  return NOTE_HEADERS.flatMap(header => cell(header).split(',')).some(note =>
+    PLANTED_NOTES.has(note.trim().toLowerCase()),
+  );
+}
+
+/** With a concentration, a name ends in brand, year and concentration; some end in the brand alone. */
+function withoutBrandSuffix(cell: CellReader): string {
+  const [name, brand, concentration] = ['Name', 'Brand', 'Concentration'].map(cell);
+  const hasSuffix = concentration || /[+(?]/.test(brand) || (cell('Number') && name === brand);
+  const start = name.slice(0, name.length - concentration.length).lastIndexOf(brand);
+  const rest = name.slice(0, Math.max(start, 0)).trim();
+  return hasSuffix && start >= 0 && (rest || cell('Number')) ? rest : name;
+}
+
+/** Puts a leading number back. The URL still has its decimals, and shows if a space followed. */
+function withNumber(number: string, rest: string, url: string): string {
+  if (!/^\d+\.?$/.test(number)) {
+    return number + rest;
+  }
+  const slug = url.slice(url.lastIndexOf('/') + 1).toLowerCase();
+  if (number.endsWith('.')) {
+    const decimals = new RegExp(`${Number(number)}[_-](\\d{1,2})(?!\\d)`).exec(slug)?.[1] ?? '';
+    return `${number}${decimals} ${rest}`;
+  }
+  const isJoined = /^[a-z]/i.test(rest)
+    ? slug.includes(number + rest[0].toLowerCase()) || /^(st|nd|rd|th)\b/.test(rest)
+    : /^([,:°º%/'’#ᵉ_]|-\S|è[mr]e\b)/.test(rest);
+  return isJoined ? number + rest : `${number} ${rest}`;
+}
+
+/** "Libre" as "Eau de Parfum Intense" is another perfume than Libre, and is known as Libre Intense. */
+function editionOf(concentration: string): string {
+  const edition = /^Eau de (?:Parfum|Toilette|Cologne) (.+)/i.exec(concentration)?.[1];
+  return edition && !isSideProduct(concentration) ? edition : '';
+}
+
+function nameOf(cell: CellReader): string {
+  if (/^#?NAME\?$/.test(cell('Name'))) {
+    throw new RowError('the source lost the name');
+  }
+  const name = withNumber(cell('Number'), withoutBrandSuffix(cell), cell('URL')).trim();
+  return `${name} ${editionOf(cell('Concentration'))}`.trim();
+}
+
+export const PARFUMO_LAYOUT: Layout = {
+  source: 'parfumo',
+  requiredHeaders: ['Name', 'Brand', 'Release_Year', 'URL'],
+  otherHeaders: ['Number', 'Concentration', 'Rating_Count', 'Main_Accords', ...NOTE_HEADERS],
+  translate(rawCell, { keepFabricated }) {
+    const cell: CellReader = header => (rawCell(header) === 'NA' ? '' : rawCell(header));
+    if (!keepFabricated && isFabricated(cell)) {
+      throw new RowError('fabricated: it holds a planted note');
+    }
+    return {
+      id: cell('URL'),
+      brand: cell('Brand').split(' / ')[0],
+      name: nameOf(cell),
+      year: cell('Release_Year'),
+      concentration: cell('Concentration'),
+      top_notes: cell('Top_Notes'),
+      heart_notes: cell('Middle_Notes'),
+      base_notes: cell('Base_Notes'),
+      accords: cell('Main_Accords'),
+      popularity: cell('Rating_Count'),
+    };
+  },
+};

@@ -37,19 +37,19 @@ export class Accounts1799280001000 implements MigrationInterface {
 
       CREATE TABLE sign_in_codes (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        email text NOT NULL,
+        address_hash bytea NOT NULL,
         code_hash bytea NOT NULL,
         used boolean NOT NULL DEFAULT false,
         created_at timestamptz NOT NULL
       );
-      CREATE INDEX ON sign_in_codes (email);
+      CREATE INDEX ON sign_in_codes (address_hash);
 
       CREATE TABLE wrong_code_tries (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        email text NOT NULL,
+        address_hash bytea NOT NULL,
         created_at timestamptz NOT NULL
       );
-      CREATE INDEX ON wrong_code_tries (email);
+      CREATE INDEX ON wrong_code_tries (address_hash);
 
       CREATE TABLE sign_ins (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

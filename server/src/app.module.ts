@@ -1,0 +1,48 @@
+import {
+  type DynamicModule,
+  type MiddlewareConsumer,
+  Module,
+  type NestModule,
+} from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
+import { json } from 'express';
+import { AccountModule } from './account/account.module';
+import { AuthModule } from './auth/auth.module';
+import { limitPerAddress } from './common/address-limit';
+import { ErrorFilter } from './common/error.filter';
+import { PayloadPipe } from './common/payload.pipe';
+import { CoreModule, type ServerOptions } from './core.module';
+import { HealthController } from './health/health.controller';
+import { PerfumesModule } from './perfumes/perfumes.module';
+import { Settings } from './settings';
+
+const MAX_JSON_SIZE = '128kb';
+/** Routes that send or try a mailed code share this part of an address's allowance. */
+const CODE_ROUTES = { paths: ['auth/code', 'auth/signin'], share: 1 / 20 };
+
+@Module({
+  imports: [ScheduleModule.forRoot(), AuthModule, AccountModule, PerfumesModule],
+  controllers: [HealthController],
+  providers: [
+    { provide: APP_PIPE, useClass: PayloadPipe },
+    { provide: APP_FILTER, useClass: ErrorFilter },
+  ],
+})
+export class AppModule implements NestModule {
+  constructor(private readonly settings: Settings) {}
+
+  static with(options: ServerOptions): DynamicModule {
+    return { module: AppModule, imports: [CoreModule.with(options)] };
+  }
+
+  configure(consumer: MiddlewareConsumer): void {
+    const { rateLimitPerMinute } = this.settings;
+    consumer
+      .apply(limitPerAddress(rateLimitPerMinute * CODE_ROUTES.share))
+      .forRoutes(...CODE_ROUTES.paths);
+    consumer
+      .apply(limitPerAddress(rateLimitPerMinute), json({ limit: MAX_JSON_SIZE }))
+      .forRoutes('/');
+  }
+}

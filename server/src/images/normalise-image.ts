@@ -1,0 +1,33 @@
+import sharp, { type ResizeOptions } from 'sharp';
+import { ApiError } from '../common/api-error';
+
+const MAX_MEGAPIXELS = 52;
+const FORMATS = ['jpeg', 'png', 'webp'];
+
+const FRAMES = {
+  avatar: { width: 400, height: 400, fit: 'cover' },
+  banner: { width: 1200, height: 520, fit: 'cover' },
+  perfume: { width: 800, height: 800, fit: 'inside', withoutEnlargement: true },
+} satisfies Record<string, ResizeOptions>;
+
+sharp.cache(false);
+
+/** Re-encodes any accepted picture as an upright JPEG without metadata. */
+export async function normaliseImage(bytes: Buffer, frame: keyof typeof FRAMES): Promise<Buffer> {
+  try {
+    const image = sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' });
+    const { format } = await image.metadata();
+    if (FORMATS.includes(format)) {
+      return await image
+        .rotate()
+        .resize(FRAMES[frame])
+        .flatten({ background: 'white' })
+        .jpeg({ quality: 85 })
+        .toBuffer();
+    }
+  } catch {
+    // sharp's errors have no codes, and each gets the answer below.
+  }
+  const message = `Use an undamaged JPEG, PNG or WebP image of at most ${MAX_MEGAPIXELS} megapixels.`;
+  throw new ApiError('invalid_image', message, { fields: { file: message } });
+}

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { ImagesModule } from '../images/images.module';
+import { PerfumeReader } from './perfume-reader';
+import { PerfumesController } from './perfumes.controller';
+import { PerfumesService } from './perfumes.service';
+
+@Module({
+  imports: [ImagesModule],
+  controllers: [PerfumesController],
+  providers: [PerfumeReader, PerfumesService],
+  exports: [PerfumeReader],
+})
+export class PerfumesModule {}

@@ -1,0 +1,36 @@
+import { Injectable } from '@nestjs/common';
+import type { PerfumeDetail } from '../../../shared/responses/perfumes';
+import { orNotFound } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Database } from '../database/database';
+import { recordInteraction } from '../interactions/record-interaction';
+import { PERFUME_COLUMN, PerfumeReader, type PerfumeRow } from './perfume-reader';
+
+type DetailRow = PerfumeRow & Pick<PerfumeDetail, 'shelf' | 'ownReviewId'>;
+
+@Injectable()
+export class PerfumesService {
+  constructor(
+    private readonly database: Database,
+    private readonly reader: PerfumeReader,
+    private readonly clock: Clock,
+  ) {}
+
+  async view(perfumeId: string, memberId: string | null): Promise<PerfumeDetail> {
+    const found = await this.database.first<DetailRow>(
+      `SELECT ${PERFUME_COLUMN},
+         (SELECT shelf FROM collection_items WHERE user_id = $2 AND perfume_id = $1),
+         (SELECT id FROM reviews WHERE user_id = $2 AND perfume_id = $1) AS "ownReviewId"
+       FROM perfumes p JOIN brands b ON b.id = p.brand_id
+       WHERE p.id = $1`,
+      [perfumeId, memberId],
+    );
+    const row = orNotFound(found, 'perfume');
+    if (memberId) {
+      await this.database.asMember(memberId, tx =>
+        recordInteraction(tx, { memberId, perfumeId, kind: 'view', at: this.clock.now() }),
+      );
+    }
+    return { ...this.reader.fromRow(row), shelf: row.shelf, ownReviewId: row.ownReviewId };
+  }
+}

@@ -23,7 +23,8 @@ export interface Facts {
 /** The first's facts, with its gaps filled from the others in turn. */
 export function fillIn(first: Facts, others: Facts[]): Facts {
   const stated = (facts: Facts) => Object.entries(facts).filter(([, value]) => value !== undefined);
-  return { ...first, ...Object.fromEntries([first, ...others].reverse().flatMap(stated)) };
+  const { brand, name } = first;
+  return { brand, name, ...Object.fromEntries([first, ...others].reverse().flatMap(stated)) };
 }
 
 export function noteSpellings({ notes }: Facts): string[] {

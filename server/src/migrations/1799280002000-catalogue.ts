@@ -46,6 +46,12 @@ export class Catalogue1799280002000 implements MigrationInterface {
       );
       CREATE INDEX ON perfumes (image_id) WHERE image_id IS NOT NULL;
 
+      -- What each source says about a perfume, from which an import derives the perfume's row.
+      CREATE TABLE perfume_listings (
+        id uuid PRIMARY KEY REFERENCES perfumes ON DELETE CASCADE,
+        listings jsonb NOT NULL CHECK (jsonb_array_length(listings) > 0)
+      );
+
       -- One row. An import that changes anything raises it, which is how running servers notice.
       CREATE TABLE catalogue_version (version integer NOT NULL);
       INSERT INTO catalogue_version VALUES (0);
@@ -53,6 +59,6 @@ export class Catalogue1799280002000 implements MigrationInterface {
   }
 
   async down(runner: QueryRunner): Promise<void> {
-    await runner.query('DROP TABLE catalogue_version, perfumes, notes, brands');
+    await runner.query('DROP TABLE catalogue_version, perfume_listings, perfumes, notes, brands');
   }
 }

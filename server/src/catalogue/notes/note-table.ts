@@ -14,7 +14,7 @@ export const NOTE_TABLE: Record<NoteFamily, string> = {
     Citron: cedrat, buddha's hand
     Citrus: citruses, citrus fruit, citric, hesperidic, citrus leaf, agrumes
     Grapefruit: blood grapefruit; Pomelo: honey pomelo
-    Lemon: meyer lemon, primofiore lemon, lemon leaf, limoncello, lemonade
+    Lemon: meyer lemon, primofiore lemon, lemon leaf, lemon tree, limoncello, lemonade
     Lemongrass: citronella, palmarosa
     Lime: key lime, kaffir lime, finger lime, lime leaf, limetta, caipirinha
     Mandarin: mandarin orange, blood mandarin, tangerine, clementine, satsuma, minneola tangelo
@@ -47,7 +47,7 @@ export const NOTE_TABLE: Record<NoteFamily, string> = {
     Oleander: nerium oleander; Osmanthus; Passion flower; Peony; Pittosporum; Poppy; Primrose
     Orange blossom: orange flower; Peach blossom: apricot blossom, nectarine blossom
     Orchid: tiger orchid, cattleya orchid; Vanilla orchid: vanilla blossom, vanilla flower
-    Rose: damask rose, may rose, rose de mai, rosa centifolia, tea rose, musk rose, dog rose, eglantine rose, rose oxide
+    Rose: damask rose, may rose, rose de mai, rosa centifolia, tea rose, musk rose, dog rose, eglantine rose, rosebud, rose oxide
     Rhododendron; Snowdrop; Stephanotis; Sunflower; Sweet pea; Tiaré: monoï; Tuberose; Tulip
     Tobacco flower: tobacco blossom; Violet: parma violet; Wallflower: gillyflower; Wisteria
     White flowers: white blossom, white floral; Ylang-ylang: ylang, cananga`,
@@ -65,7 +65,7 @@ export const NOTE_TABLE: Record<NoteFamily, string> = {
     Papyrus; Patchouli: patchouly, patchouli leaf, akigalawood, clearwood
     Pine: pine needle, stone pine, maritime pine, conifer, coniferous
     Rosewood: palisander, palisander rosewood; Sandalwood: santal, javanol; Sequoia; Teak: teakwood
-    Vetiver: vetyver; Woods: woody, woodsy, sycamore, kingwood, jacaranda wood, almond wood, acacia wood, apple tree`,
+    Vetiver: vetyver; Woods: woody, woodsy, sycamore, kingwood, violet wood, lotus wood, jacaranda wood, almond wood, acacia wood, apple tree`,
   amber: `
     Amber: ambre, ambery, ambreine, oriental; Ambergris
     Ambroxan: ambrox, ambrox super, ambrofix, cetalox, orcanox

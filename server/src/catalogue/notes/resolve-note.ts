@@ -1,6 +1,7 @@
 import { NOTE_FAMILIES, type NoteFamily } from '../../../../shared/enums';
 import type { Note } from '../../../../shared/responses/perfumes';
 import { foldWords } from '../fold';
+import { remembering } from '../remembering';
 import { NOTE_TABLE } from './note-table';
 import { mayFollow, mayPrecede } from './qualifiers';
 
@@ -51,14 +52,8 @@ function findNote(words: string[]): KnownNote | undefined {
   return undefined;
 }
 
-// A catalogue repeats a few thousand spellings a few hundred thousand times.
-const resolved = new Map<string, KnownNote | undefined>();
-
 /** The note that a spelling stands for, if the table knows it. */
-export function resolveNote(spelling: string): Note | undefined {
-  if (!resolved.has(spelling)) {
-    const withoutAside = spelling.replace(/\(.*\)/, '');
-    resolved.set(spelling, findNote(foldWords(spelling)) ?? findNote(foldWords(withoutAside)));
-  }
-  return resolved.get(spelling);
-}
+export const resolveNote = remembering((spelling: string): Note | undefined => {
+  const withoutAside = spelling.replace(/\(.*\)/, '');
+  return findNote(foldWords(spelling)) ?? findNote(foldWords(withoutAside));
+});

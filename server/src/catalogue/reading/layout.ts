@@ -1,4 +1,4 @@
-import type { Source } from '../facts';
+import type { Facts, Source } from '../facts';
 
 export const OWN_COLUMNS = [
   'id',
@@ -30,9 +30,11 @@ export interface Layout {
   requiredHeaders: string[];
   otherHeaders: readonly string[];
   translate(cell: CellReader, options: { keepFabricated?: boolean }): OwnCells;
+  /** Fills in what only the whole file can tell. */
+  complete?(all: Facts[]): void;
 }
 
-/** Skips one row, with the message as the cause in the report. */
+/** A fault of one row. Its message is the cause in the report. */
 export class RowError extends Error {}
 
 export const OWN_LAYOUT: Layout = {

@@ -1,8 +1,12 @@
+import type { Facts } from '../facts';
+import { groupBy } from '../group-by';
 import { isSideProduct } from '../product-form';
 import { type CellReader, type Layout, RowError } from './layout';
 import { PLANTED_NOTES } from './planted-notes';
 
 const NOTE_HEADERS = ['Top_Notes', 'Middle_Notes', 'Base_Notes'];
+const ALL_ACCORDS = 5;
+const WELL_KNOWN_QUANTILE = 0.9;
 
 function isFabricated(cell: CellReader): boolean {
   return NOTE_HEADERS.flatMap(header => cell(header).split(',')).some(note =>
@@ -49,10 +53,28 @@ function nameOf(cell: CellReader): string {
   return `${name} ${editionOf(cell('Concentration'))}`.trim();
 }
 
+/**
+ * The file has no vote count for its most voted perfumes, such as Aventus. Accords come from votes,
+ * so a perfume with all five and no count is put among the best known of its brand.
+ */
+function estimateLostVotes(all: Facts[]): void {
+  for (const ofBrand of groupBy(all, facts => facts.brand).values()) {
+    const counts = ofBrand
+      .flatMap(facts => facts.popularity ?? [])
+      .sort((one, other) => one - other);
+    for (const facts of ofBrand) {
+      if (facts.accords?.length === ALL_ACCORDS && !isSideProduct(facts.form ?? null)) {
+        facts.popularity ??= counts.at(Math.floor((counts.length - 1) * WELL_KNOWN_QUANTILE));
+      }
+    }
+  }
+}
+
 export const PARFUMO_LAYOUT: Layout = {
   source: 'parfumo',
   requiredHeaders: ['Name', 'Brand', 'Release_Year', 'URL'],
   otherHeaders: ['Number', 'Concentration', 'Rating_Count', 'Main_Accords', ...NOTE_HEADERS],
+  complete: estimateLostVotes,
   translate(rawCell, { keepFabricated }) {
     const cell: CellReader = header => (rawCell(header) === 'NA' ? '' : rawCell(header));
     if (!keepFabricated && isFabricated(cell)) {
@@ -60,7 +82,7 @@ export const PARFUMO_LAYOUT: Layout = {
     }
     return {
       id: cell('URL'),
-      brand: cell('Brand').split(' / ')[0],
+      brand: cell('Brand'),
       name: nameOf(cell),
       year: cell('Release_Year'),
       concentration: cell('Concentration'),

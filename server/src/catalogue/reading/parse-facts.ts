@@ -86,7 +86,8 @@ export function parseFacts(cells: OwnCells, warn: (cause: string) => void): Fact
   const [top, heart, base] = [cells.top_notes, cells.heart_notes, cells.base_notes].map(parseList);
   const accords = parseList(cells.accords?.toLowerCase());
   return {
-    brand: required('brand'),
+    // A second name follows a slash: "Brocard / Брокард".
+    brand: required('brand').split(' / ')[0],
     name,
     year: parsed('year', parseYear, 'a year'),
     form: stated('concentration') ?? formInName(name),

@@ -1,4 +1,5 @@
 import { isStorable } from '../../../../shared/text';
+import { SetupError } from '../../common/setup-error';
 import type { Facts, Source } from '../facts';
 import { fold } from '../fold';
 import { type CellReader, RowError } from './layout';
@@ -54,7 +55,11 @@ export async function readCatalogue(
   file: string,
   options: ReadOptions = {},
 ): Promise<CatalogueFile> {
-  const { layout, headers, records } = await readTable(file, options.encoding);
+  const { layout, headers, records } = await readTable(file, options.encoding).catch(
+    (error: Error) => {
+      throw new SetupError(`Cannot read ${file}. ${error.message}`);
+    },
+  );
   const columns = new Map(
     [...layout.requiredHeaders, ...layout.otherHeaders].map(header => [
       header,
@@ -80,6 +85,7 @@ export async function readCatalogue(
     }
   }
 
+  layout.complete?.(rows.map(row => row.facts));
   const read = new Set(columns.values());
   const unreadColumns = headers.filter((header, index) => header && !read.has(index));
   return { source: layout.source, rows, skipped, warnings, unreadColumns };

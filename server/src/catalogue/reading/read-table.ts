@@ -25,7 +25,7 @@ async function readText(file: string, encoding: string): Promise<string> {
     return decoder.decode(bytes);
   } catch {
     throw new Error(
-      `The file is not ${encoding} text. Name its encoding with --encoding, such as --encoding latin1.`,
+      `It is not ${encoding} text. Name its encoding with --encoding, such as --encoding latin1.`,
     );
   }
 }
@@ -42,7 +42,7 @@ function findHeader(lines: string[]): { index: number; delimiter: string; layout
       }
     }
   }
-  throw new Error('The file has no header row with the columns "brand" and "name".');
+  throw new Error('It has no header row with the columns "brand" and "name".');
 }
 
 const tidy = (cell: string) => cell.normalize().replace(/\s+/g, ' ').trim();

@@ -15,6 +15,12 @@ import { PayloadPipe } from './common/payload.pipe';
 import { CoreModule, type ServerOptions } from './core.module';
 import { HealthController } from './health/health.controller';
 import { PerfumesModule } from './perfumes/perfumes.module';
+import { UsersModule } from './users/users.module';
+import { FollowsModule } from './follows/follows.module';
+import { ReviewsModule } from './reviews/reviews.module';
+import { CommentsModule } from './comments/comments.module';
+import { ReportsModule } from './reports/reports.module';
+import { BannersModule } from './banners/banners.module';
 import { Settings } from './settings';
 
 const MAX_JSON_SIZE = '128kb';
@@ -22,7 +28,18 @@ const MAX_JSON_SIZE = '128kb';
 const CODE_ROUTES = { paths: ['auth/code', 'auth/signin'], share: 1 / 20 };
 
 @Module({
-  imports: [ScheduleModule.forRoot(), AuthModule, AccountModule, PerfumesModule],
+  imports: [
+    ScheduleModule.forRoot(),
+    AuthModule,
+    AccountModule,
+    PerfumesModule,
+    UsersModule,
+    FollowsModule,
+    ReviewsModule,
+    CommentsModule,
+    ReportsModule,
+    BannersModule,
+  ],
   controllers: [HealthController],
   providers: [
     { provide: APP_PIPE, useClass: PayloadPipe },

@@ -8,6 +8,10 @@ export class Accounts1799280001000 implements MigrationInterface {
       CREATE FUNCTION text_length(text) RETURNS integer
         IMMUTABLE STRICT PARALLEL SAFE RETURN regexp_count($1, '${character}');
 
+      -- As JavaScript's toISOString writes it.
+      CREATE FUNCTION iso_time(timestamptz) RETURNS text
+        STABLE PARALLEL SAFE RETURN to_char($1 AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
       CREATE TABLE users (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         auth_subject text UNIQUE,
@@ -75,7 +79,7 @@ export class Accounts1799280001000 implements MigrationInterface {
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE sample_data_mark, refresh_tokens, sign_ins, wrong_code_tries, sign_in_codes, images, users;
-      DROP FUNCTION text_length;
+      DROP FUNCTION iso_time, text_length;
     `);
   }
 }

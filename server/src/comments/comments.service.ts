@@ -1,0 +1,51 @@
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import type { CommentPayload, PostTarget } from '../../../shared/payloads/community';
+import type { Comment } from '../../../shared/responses/community';
+import { orNotFound } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Database } from '../database/database';
+import { spendDailyAllowance } from '../posts/daily-limit';
+import { lockOwnPost, lockShownPost } from '../posts/lock-post';
+import { removeComments } from '../posts/removal';
+import { CommentReader } from './comment-reader';
+import { CommentEntity } from './entities/comment.entity';
+
+@Injectable()
+export class CommentsService {
+  constructor(
+    private readonly database: Database,
+    private readonly reader: CommentReader,
+    private readonly clock: Clock,
+  ) {}
+
+  create(memberId: string, { reviewId, parentId, text }: CommentPayload): Promise<Comment> {
+    const answered: PostTarget = parentId
+      ? { targetType: 'comment', targetId: parentId }
+      : { targetType: 'review', targetId: reviewId };
+    return this.database.asMember(memberId, async tx => {
+      const { post, review } = await lockShownPost(tx, memberId, answered);
+      orNotFound(review.id === reviewId, 'comment');
+      const id = randomUUID();
+      const createdAt = this.clock.now();
+      const topCommentId = parentId ? (post.parentId ?? post.id) : null;
+      await spendDailyAllowance(tx, memberId, 'comment', createdAt);
+      await tx.orm.insert(CommentEntity, {
+        id,
+        reviewId,
+        parentId: topCommentId,
+        userId: memberId,
+        text,
+        createdAt,
+      });
+      return this.reader.find(tx, memberId, id);
+    });
+  }
+
+  remove(memberId: string, id: string): Promise<void> {
+    return this.database.asMember(memberId, async tx => {
+      await lockOwnPost(tx, memberId, { targetType: 'comment', targetId: id });
+      await removeComments(tx, [id]);
+    });
+  }
+}

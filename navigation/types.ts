@@ -19,7 +19,7 @@ export type StackParams = {
   TestResult: undefined;
   Member: { userId: string };
   SimilarUsers: undefined;
-  SignIn: undefined;
+  SignIn: { signedOut: true } | undefined;
   Settings: undefined;
   DeleteAccount: undefined;
   Admin: undefined;

@@ -1,0 +1,22 @@
+import './global.css';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ToastProvider from './components/ToastProvider';
+import { type Platform, ServicesProvider } from './contexts/ServicesContext';
+import RootNavigator from './navigation/RootNavigator';
+
+export default function App(platform: Platform) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="dark-content" />
+        <ServicesProvider {...platform}>
+          <ToastProvider>
+            <RootNavigator />
+          </ToastProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

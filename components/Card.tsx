@@ -1,0 +1,13 @@
+import clsx from 'clsx';
+import { View, type ViewProps } from 'react-native';
+import { SHADOWS } from '../theme/shadows';
+
+export default function Card({ className, style, ...props }: ViewProps) {
+  return (
+    <View
+      className={clsx('rounded-card border border-rule bg-card', className)}
+      style={[SHADOWS.card, style]}
+      {...props}
+    />
+  );
+}

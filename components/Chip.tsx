@@ -1,0 +1,66 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, View } from 'react-native';
+import { type ColorName, COLORS } from '../theme/colors';
+import AppText from './AppText';
+
+const VARIANTS = {
+  outlined: { surface: 'border-rule bg-card', tone: 'ink' },
+  tinted: { surface: 'border-tint bg-tint', tone: 'accent' },
+  plain: { surface: 'border-transparent', tone: 'quiet' },
+} satisfies Record<string, { surface: string; tone: ColorName }>;
+
+const SELECTED = { surface: 'border-accent bg-accent', tone: 'inverse' } as const;
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  selected?: boolean;
+  variant?: keyof typeof VARIANTS;
+  role?: 'button' | 'checkbox' | 'radio';
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  disabled?: boolean;
+  'aria-label'?: string;
+}
+
+/** A small pill inside a full-size touch target. */
+export default function Chip({
+  label,
+  onPress,
+  selected,
+  variant = 'outlined',
+  role = selected === undefined ? 'button' : 'checkbox',
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  disabled,
+  'aria-label': spokenLabel = label,
+}: ChipProps) {
+  const { surface, tone } = selected ? SELECTED : VARIANTS[variant];
+  return (
+    <Pressable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={clsx(
+        'min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70',
+        disabled && 'opacity-40',
+      )}
+    >
+      <View
+        className={clsx(
+          'flex-row items-center justify-center gap-1 rounded-full border px-3 py-1.5',
+          surface,
+        )}
+      >
+        {Icon && <Icon size={14} color={COLORS[tone]} />}
+        <AppText variant="label" tone={tone} numberOfLines={1} className="shrink">
+          {label}
+        </AppText>
+        {TrailingIcon && <TrailingIcon size={14} color={COLORS[tone]} />}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../hooks/useOnline';
+import { failedWith } from '../services/apiError';
+import { errorMessage } from '../utils/errorMessage';
+import EmptyState from './EmptyState';
+import Skeleton from './Skeleton';
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Shows a query's data, however old. Without any, it shows why: offline, failed or loading. */
+export default function QueryView<Data>({
+  query,
+  skeleton = <Skeleton count={3} />,
+  children,
+}: QueryViewProps<Data>) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const { data, error, refetch } = query;
+
+  if (data !== undefined && !failedWith(error, 'not_found') && !failedWith(error, 'forbidden')) {
+    return children(data);
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title={t('common.offline.title')}
+        message={t('common.offline.message')}
+      />
+    );
+  }
+  if (!error) {
+    return skeleton;
+  }
+  return failedWith(error, 'not_found') ? (
+    <EmptyState icon={SearchX} title={t('common.gone')} message={errorMessage(error)} />
+  ) : (
+    <EmptyState
+      icon={CircleAlert}
+      title={t('common.loadFailed')}
+      message={errorMessage(error)}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: refetch }}
+    />
+  );
+}

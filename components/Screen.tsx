@@ -1,0 +1,57 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import OfflineBanner from './OfflineBanner';
+import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the usual header. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False where the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  onRefresh?(): Promise<unknown>;
+}
+
+export default function Screen({
+  header,
+  footer,
+  scroll = true,
+  onRefresh,
+  children,
+  ...headerProps
+}: PropsWithChildren<ScreenProps>) {
+  const { top, left, right } = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    // Android draws edge to edge, so there too the window does not shrink for the keyboard.
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      <View className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        <OfflineBanner />
+        {header ?? <ScreenHeader {...headerProps} />}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerClassName="grow"
+          >
+            <View className="grow gap-4 px-5 pb-4" style={!footer && clearance}>
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && (
+          <View className="gap-3 px-5 pt-3" style={clearance}>
+            {footer}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

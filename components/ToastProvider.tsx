@@ -1,0 +1,67 @@
+import clsx from 'clsx';
+import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastContext, type Toaster } from '../contexts/ToastContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { SECOND } from '../shared/durations';
+import { SHADOWS } from '../theme/shadows';
+import { errorMessage } from '../utils/errorMessage';
+import AppText from './AppText';
+import Button from './Button';
+
+const SHOWN_FOR = 6 * SECOND;
+const ABOVE_TAB_BAR = 92;
+
+interface Toast {
+  message: string;
+  onUndo?(): void;
+}
+
+export default function ToastProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast>();
+  const toaster = useMemo<Toaster>(
+    () => ({
+      show: (message, options) => setToast({ message, ...options }),
+      showError: error => setToast({ message: errorMessage(error) }),
+    }),
+    [],
+  );
+
+  useAnnouncement(toast?.message);
+  useEffect(() => {
+    const timer = toast && setTimeout(() => setToast(undefined), SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function undo() {
+    setToast(undefined);
+    toast?.onUndo?.();
+  }
+
+  return (
+    <ToastContext value={toaster}>
+      {children}
+      {toast && (
+        <View
+          role="status"
+          className={clsx(
+            'absolute inset-x-5 flex-row items-center rounded-card bg-ink p-1.5',
+            !toast.onUndo && 'pointer-events-none',
+          )}
+          style={[SHADOWS.floating, { bottom: bottom + ABOVE_TAB_BAR }]}
+        >
+          <AppText variant="label" tone="inverse" className="flex-1 p-3">
+            {toast.message}
+          </AppText>
+          {toast.onUndo && (
+            <Button compact variant="tinted" label={t('common.undo')} onPress={undo} />
+          )}
+        </View>
+      )}
+    </ToastContext>
+  );
+}

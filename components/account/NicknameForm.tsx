@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useSaveNickname } from '../../hooks/useAccount';
+import { usePayloadForm } from '../../hooks/usePayloadForm';
+import { NICKNAME_LENGTH } from '../../shared/limits';
+import { NicknamePayload } from '../../shared/payloads/accounts';
+import DiscardGuard from '../DiscardGuard';
+import SubmitButton from '../SubmitButton';
+import TextField from '../TextField';
+
+interface NicknameFormProps {
+  /** Null until the member has chosen one. */
+  nickname: string | null;
+  submitLabel: string;
+  onSaved?(): void;
+}
+
+export default function NicknameForm({ nickname, submitLabel, onSaved }: NicknameFormProps) {
+  const { t } = useTranslation();
+  const save = useSaveNickname();
+  const form = usePayloadForm({
+    shape: NicknamePayload,
+    initialValues: { nickname: nickname ?? '' },
+    fieldOfError: { nickname_taken: 'nickname' },
+    onSubmit: payload => save.mutateAsync(payload).then(onSaved),
+  });
+  const isChanged = form.values.nickname !== nickname;
+  return (
+    <>
+      <TextField
+        {...form.field('nickname')}
+        label={t('auth.nickname.label')}
+        limit={NICKNAME_LENGTH.max}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+      {isChanged && <SubmitButton form={form} label={submitLabel} />}
+      <DiscardGuard when={form.dirty && !form.isSubmitting} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ClassConstructor } from 'class-transformer';
+import { type FormikValues, useFormik } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError, type FailureCode } from '../services/apiError';
+import { checkPayload } from '../shared/validation/check-payload';
+import { errorMessage } from '../utils/errorMessage';
+
+interface PayloadFormOptions<Payload, Values> {
+  shape: ClassConstructor<Payload>;
+  initialValues: Values;
+  /** Gets the cleaned payload. If it rejects, the form shows why and keeps what was typed. */
+  onSubmit(payload: Payload): Promise<unknown>;
+  /** The field that a refusal belongs to, such as `{ nickname_taken: 'nickname' }`. */
+  fieldOfError?: Partial<Record<FailureCode, keyof Values & string>>;
+}
+
+/** A Formik form that checks its values by the same payload class as the server. */
+export function usePayloadForm<Payload extends object, Values extends FormikValues>({
+  shape,
+  initialValues,
+  onSubmit,
+  fieldOfError = {},
+}: PayloadFormOptions<Payload, Values>) {
+  const { t } = useTranslation();
+  const [failure, setFailure] = useState<string>();
+
+  function refusedFields(error: unknown): [string, string][] {
+    if (!(error instanceof ApiError)) {
+      return [];
+    }
+    const field = fieldOfError[error.code];
+    return field
+      ? [[field, errorMessage(error)]]
+      : Object.entries(error.details.fields ?? {}).filter(([name]) => name in initialValues);
+  }
+
+  const form = useFormik<Values>({
+    initialValues,
+    validate: values =>
+      Object.fromEntries(
+        Object.entries(checkPayload(shape, values).problems).map(([field, problem]) => [
+          field,
+          t(`validation.${problem.rule}`, { ...problem.values }),
+        ]),
+      ),
+    onSubmit: async (values, { setFieldError }) => {
+      setFailure(undefined);
+      try {
+        await onSubmit(checkPayload(shape, values).payload);
+      } catch (error) {
+        const fields = refusedFields(error);
+        fields.forEach(([field, message]) => setFieldError(field, message));
+        setFailure(fields.length === 0 ? errorMessage(error) : undefined);
+      }
+    },
+  });
+
+  /** A field shows its error from the first attempt to submit. */
+  function errorOf(name: keyof Values & string): string | undefined {
+    const { touched, error } = form.getFieldMeta(name);
+    return touched ? error : undefined;
+  }
+
+  return {
+    ...form,
+    /** Why the last save failed, unless a field says so. */
+    failure,
+    errorOf,
+    submit: () => {
+      if (!form.isSubmitting) {
+        void form.submitForm();
+      }
+    },
+    /** The props that bind a `TextField`. */
+    field: (name: keyof Values & string) => ({
+      value: String(form.values[name]),
+      onChangeText: (text: string) => form.setFieldValue(name, text),
+      error: errorOf(name),
+    }),
+  };
+}

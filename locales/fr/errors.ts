@@ -1,0 +1,38 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  bad_request: 'Cette demande n’a pas été comprise. Veuillez réessayer.',
+  unauthorized: 'Veuillez vous reconnecter.',
+  wrong_code: 'Ce code est incorrect ou a expiré.',
+  forbidden: 'Vous n’avez pas l’autorisation nécessaire.',
+  nickname_required: 'Choisissez d’abord un pseudo.',
+  own_post: 'Vous ne pouvez pas signaler votre propre publication.',
+  not_found: 'Ce contenu n’est plus disponible.',
+  nickname_taken: 'Ce pseudo est déjà pris. Essayez-en un autre.',
+  test_required: 'Faites d’abord le test olfactif.',
+  already_reviewed: 'Vous avez déjà donné votre avis sur ce parfum.',
+  already_reported: 'Vous avez déjà signalé ce contenu.',
+  conflict: 'Ce contenu a changé entre-temps. Veuillez réessayer.',
+  too_large: 'Cet envoi est trop volumineux.',
+  invalid_fields: 'Vérifiez votre saisie et réessayez.',
+  invalid_image: 'Cette image est inutilisable. Essayez-en une autre.',
+  rate_limited: 'Trop de tentatives. Réessayez dans {{wait}}.',
+  daily_limit: 'Vous avez atteint la limite quotidienne. Réessayez dans {{wait}}.',
+  internal: 'Une erreur est survenue. Veuillez réessayer.',
+  unavailable: 'Scentiform est indisponible. Réessayez dans un instant.',
+  mail_unavailable: 'L’envoi d’e-mails est indisponible. Réessayez dans quelques minutes.',
+  unreachable: 'Impossible de joindre Scentiform. Vérifiez votre connexion et réessayez.',
+  timeout: 'La réponse tarde trop. Vérifiez votre connexion et réessayez.',
+  photo: {
+    refused: 'Scentiform n’a pas accès à vos photos. Autorisez-le dans les réglages du téléphone.',
+    failed: 'Impossible d’ouvrir cette photo. Essayez-en une autre.',
+  },
+  wait: {
+    seconds_one: '{{count}} seconde',
+    seconds_other: '{{count}} secondes',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    hours_one: '{{count}} heure',
+    hours_other: '{{count}} heures',
+  },
+};

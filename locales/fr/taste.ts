@@ -1,0 +1,3 @@
+import type { taste as english } from '../en/taste';
+
+export const taste: typeof english = {};

@@ -1,0 +1,57 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import clsx from 'clsx';
+import { useContext } from 'react';
+import { Pressable, View } from 'react-native';
+import AppText from '../components/AppText';
+import { COLORS } from '../theme/colors';
+import { SHADOWS } from '../theme/shadows';
+
+const MIN_BOTTOM_GAP = 16;
+
+export default function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      className="absolute inset-x-5 bottom-0"
+      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_GAP) }}
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View
+        role="tablist"
+        className="flex-row rounded-full border border-rule bg-card p-1.5"
+        style={SHADOWS.floating}
+      >
+        {state.routes.map((route, index) => {
+          const { title, tabBarIcon } = descriptors[route.key].options;
+          const focused = index === state.index;
+          const tone = focused ? 'inverse' : 'quiet';
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-selected={focused}
+              onPress={() => navigation.navigate(route.name, route.params)}
+              className={clsx(
+                'min-h-12 flex-1 items-center justify-center rounded-full py-1 active:opacity-70',
+                focused ? 'bg-accent' : 'bg-card',
+              )}
+            >
+              {tabBarIcon?.({ focused, color: COLORS[tone], size: 20 })}
+              <AppText variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {title}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import Sparkle from 'lucide-react-native/icons/sparkle';
+import { useTranslation } from 'react-i18next';
+import SubmitButton from '../../components/SubmitButton';
+import TextField from '../../components/TextField';
+import { useRequestCode } from '../../hooks/useAuth';
+import { usePayloadForm } from '../../hooks/usePayloadForm';
+import { CodeRequestPayload } from '../../shared/payloads/accounts';
+import StepIntro from './StepIntro';
+
+interface EmailStepProps {
+  email: string;
+  onSent(email: string): void;
+}
+
+export default function EmailStep({ email, onSent }: EmailStepProps) {
+  const { t } = useTranslation();
+  const requestCode = useRequestCode();
+  const form = usePayloadForm({
+    shape: CodeRequestPayload,
+    initialValues: { email },
+    onSubmit: async payload => {
+      await requestCode.mutateAsync(payload);
+      onSent(payload.email);
+    },
+  });
+  return (
+    <>
+      <StepIntro icon={Sparkle} title={t('auth.email.title')} message={t('auth.email.intro')} />
+      <TextField
+        {...form.field('email')}
+        label={t('auth.email.label')}
+        hint={t('auth.email.hint')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={t('auth.email.submit')} />
+    </>
+  );
+}

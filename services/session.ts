@@ -1,0 +1,52 @@
+import { currentLanguage } from '../locales/i18n';
+import type { TokenPair } from '../shared/responses/accounts';
+import { ApiClient } from './apiClient';
+import { Credentials } from './credentials';
+import type { DeviceServices } from './device';
+import { offlineCacheIn } from './offlineCache';
+import { createQueryClient } from './queryClient';
+import { PersonalStorage } from './storage';
+import { createTransport } from './transport';
+
+/** `refused`: the server no longer accepts the member's tokens. */
+export type Ending = 'left' | 'refused';
+
+interface SessionOptions {
+  apiUrl: string;
+  device: DeviceServices;
+  tokens: TokenPair | null;
+  onEnd(ending: Ending): void;
+}
+
+export type Session = ReturnType<typeof openSession>;
+
+/**
+ * Everything that holds one person's data, from launch or the last sign-out to the next.
+ * An ended session is never reused, so whatever is still in flight has nowhere to write.
+ */
+export function openSession({ apiUrl, device, tokens, onEnd }: SessionOptions) {
+  const credentials = new Credentials(device.tokenStore, tokens);
+  const api = new ApiClient(createTransport(apiUrl, currentLanguage), credentials, () =>
+    end('refused'),
+  );
+  const storage = new PersonalStorage();
+  const queryClient = createQueryClient();
+  let ended: Promise<void> | undefined;
+
+  async function erase(): Promise<void> {
+    api.close();
+    await Promise.allSettled([
+      storage.erase(),
+      credentials.erase(),
+      device.files.removeWrittenFiles(),
+    ]);
+    queryClient.clear();
+  }
+
+  function end(ending: Ending): Promise<void> {
+    ended ??= erase().then(() => onEnd(ending));
+    return ended;
+  }
+
+  return { api, credentials, storage, queryClient, offlineCache: offlineCacheIn(storage), end };
+}

@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import App from '../../App';
+import { DEVICE_KEYS } from '../../services/storage';
+import { tokensFor } from './members';
+import { memoryDevice } from './memoryDevice';
+import { API_URL, pageOf, refusal, scriptApi } from './scriptedApi';
+
+/** Launches the real app against scripted answers: for a guest, or signed in to `account`. */
+export async function renderApp({ account, answers, device = memoryDevice(), adSlot } = {}) {
+  const api = scriptApi({
+    'GET /me': account,
+    'GET /banners': pageOf(),
+    'GET /perfumes/trending': pageOf(),
+    'GET /me/recommendations': refusal('test_required'),
+    ...answers,
+  });
+  await AsyncStorage.setItem(DEVICE_KEYS.language, 'en');
+  if (account) {
+    await AsyncStorage.setItem(DEVICE_KEYS.launched, 'true');
+    await device.tokenStore.write(tokensFor(account));
+  }
+
+  async function launch() {
+    device.hideSplash.mockClear();
+    render(<App apiUrl={API_URL} device={device} adSlot={adSlot} />);
+    await waitFor(() => expect(device.hideSplash).toHaveBeenCalled());
+  }
+
+  await launch();
+  return {
+    api,
+    device,
+    async relaunch() {
+      screen.unmount();
+      await launch();
+    },
+  };
+}
+
+export async function press(name, role = 'button') {
+  const target = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(target));
+}
+
+export async function fill(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Null is a phone's "unknown" state. */
+export const setConnected = isConnected =>
+  act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+
+export const storedText = async () =>
+  JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));

@@ -1,0 +1,138 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { freePort } from '../../test/server/free-port';
+import { runProgram } from '../../test/server/run-program';
+import { createTestDatabase } from '../../test/server/test-database';
+import { visitorsOf } from '../../test/server/visitors';
+
+let testDatabase, smtp, env, guest, programs;
+
+beforeEach(async () => {
+  testDatabase = await createTestDatabase();
+  smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    onData: async (stream, _session, accept) => smtp.emit('mail', await text(stream), accept),
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  env = {
+    ...testDatabase.env,
+    PORT: await freePort(),
+    PUBLIC_URL: 'https://api.scentiform.test',
+    JWT_SECRET: 'x'.repeat(32),
+    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    MAIL_FROM: 'Scentiform <hello@scentiform.test>',
+  };
+  ({ guest } = visitorsOf(`http://127.0.0.1:${env.PORT}`));
+  programs = [];
+});
+
+afterEach(async () => {
+  await Promise.all(programs.map(program => program.stop('SIGKILL')));
+  await new Promise(resolve => smtp.close(resolve));
+  await testDatabase.drop();
+});
+
+function run(entry, options = {}) {
+  programs.push(runProgram(entry, { env, ...options }));
+  return programs.at(-1);
+}
+
+async function startServer() {
+  const server = run('server/src/main.ts');
+  await server.printed('listening');
+  return server;
+}
+
+const email = 'iris@scentiform.test';
+
+async function askForCode() {
+  const answer = guest
+    .post('/auth/code')
+    .send({ email })
+    .then(({ status }) => status);
+  const [mail, accept] = await once(smtp, 'mail');
+  return { answer, mail, accept };
+}
+
+test('a code goes out by SMTP, an operator makes its owner a moderator, and logs keep no secret', async () => {
+  const server = await startServer();
+  const { answer, mail, accept } = await askForCode();
+  accept();
+  expect(await answer).toBe(204);
+  expect(mail).toContain(`From: Scentiform <hello@scentiform.test>\r\nTo: ${email}`);
+
+  const [, code] = mail.match(/code is (\d{6})/);
+  const { accessToken } = (await guest.post('/auth/signin').send({ email, code }).expect(200)).body;
+  const adminStatusAfter = async action => {
+    await run('server/src/commands/moderator.ts', { args: [action, email.toUpperCase()] }).ended;
+    return (await guest.get('/admin/reports').auth(accessToken, { type: 'bearer' })).status;
+  };
+  expect([await adminStatusAfter('grant'), await adminStatusAfter('revoke')]).toEqual([200, 403]);
+  await guest.get(`/dev/mail?to=${email}`).expect(404);
+
+  const { output } = await server.stop();
+  expect(output).toContain('"route":"/auth/signin"');
+  expect(output).not.toMatch(new RegExp(`iris|\\b${code}\\b|${accessToken}`));
+});
+
+test('SIGTERM finishes the request in flight', async () => {
+  const server = await startServer();
+  const { answer, accept } = await askForCode();
+  const stopped = server.stop('SIGTERM');
+  const accepting = () => guest.get('/health').then(Boolean, () => false);
+  while (await accepting()) {
+    await new Promise(setImmediate);
+  }
+  accept();
+  expect(await answer).toBe(204);
+  await stopped;
+});
+
+test('with the mail server down, asking for a code says so', async () => {
+  env.SMTP_URL = `smtp://127.0.0.1:${await freePort()}`;
+  await startServer();
+  const { status, body } = await guest.post('/auth/code').send({ email });
+  expect([status, body.code]).toEqual([503, 'mail_unavailable']);
+});
+
+describe('the server refuses to start', () => {
+  const refusal = async () => {
+    const { exitCode, output } = await run('server/src/main.ts').ended;
+    expect(exitCode).toBe(1);
+    return output.trim().split('\n');
+  };
+
+  test('naming each missing or invalid setting', async () => {
+    env = { JWT_SECRET: 'short', PORT: 'http' };
+    expect((await refusal()).map(line => line.split(':')[0])).toEqual([
+      'DATABASE_URL is missing',
+      'PORT is invalid',
+      'PUBLIC_URL is missing',
+      'JWT_SECRET is invalid',
+      'DELETION_LEDGER_DIR is missing',
+      'SMTP_URL is missing',
+      'MAIL_FROM is missing',
+    ]);
+  });
+
+  test('in one line, without the password, when PostgreSQL is unreachable', async () => {
+    env.DATABASE_URL = `postgres://me:hush@127.0.0.1:${await freePort()}/scentiform`;
+    expect(await refusal()).toEqual([
+      expect.stringMatching(/^Cannot use PostgreSQL(?!.*hush).*DATABASE_URL/),
+    ]);
+  });
+
+  test('in one line when the port is taken', async () => {
+    env.PORT = smtp.server.address().port;
+    expect(await refusal()).toEqual([`Port ${env.PORT} is taken. Set PORT to a free port.`]);
+  });
+
+  test('on a database that the dev entry has seeded', async () => {
+    const devApi = run('dev/api/main.ts');
+    await devApi.printed('API: ');
+    await devApi.stop();
+    expect(await refusal()).toEqual([expect.stringContaining('sample data and test logins')]);
+  });
+});

@@ -21,7 +21,9 @@ import { ReviewsModule } from './reviews/reviews.module';
 import { CommentsModule } from './comments/comments.module';
 import { ReportsModule } from './reports/reports.module';
 import { BannersModule } from './banners/banners.module';
+import { SearchModule } from './search/search.module';
 import { Settings } from './settings';
+import { SimilarUsersModule } from './similar-users/similar-users.module';
 
 const MAX_JSON_SIZE = '128kb';
 /** Routes that send or try a mailed code share this part of an address's allowance. */
@@ -33,6 +35,8 @@ const CODE_ROUTES = { paths: ['auth/code', 'auth/signin'], share: 1 / 20 };
     AuthModule,
     AccountModule,
     PerfumesModule,
+    SearchModule,
+    SimilarUsersModule,
     UsersModule,
     FollowsModule,
     ReviewsModule,

@@ -3,11 +3,12 @@ import { ImagesModule } from '../images/images.module';
 import { PerfumeReader } from './perfume-reader';
 import { PerfumesController } from './perfumes.controller';
 import { PerfumesService } from './perfumes.service';
+import { TrendingService } from './trending.service';
 
 @Module({
   imports: [ImagesModule],
   controllers: [PerfumesController],
-  providers: [PerfumeReader, PerfumesService],
+  providers: [PerfumeReader, PerfumesService, TrendingService],
   exports: [PerfumeReader],
 })
 export class PerfumesModule {}

@@ -32,28 +32,34 @@ export const brandKey = remembering((brand: string) => {
   return BRAND_ALIASES.get(key) ?? key;
 });
 
-/** Brand and name, without the brand, year or concentration that some sources put into a name. */
-export function nameKey({ brand, name, year }: Facts): string {
-  const house = brandKey(brand);
-  const bare = keyOf(
-    name
-      .replace(/ \(?(\d{4})\)?$/, (ending, digits) => (Number(digits) === year ? '' : ending))
-      .replace(CONCENTRATION_IN_NAME, ''),
-  );
-  return `${house} ${bare.startsWith(house) ? bare.slice(house.length) : bare}`;
-}
-
-function formKey({ form }: Facts): string | undefined {
+function formKey(form: string | undefined): string | undefined {
   const { concentration, productType } = productFormOf(form);
   return concentration === 'other' ? fold(productType ?? '') || undefined : concentration;
+}
+
+/** Brand and name, without the brand, year or concentration that some sources repeat in a name. */
+export function nameKey({ brand, name, year, form }: Facts): string {
+  const words = name
+    .replace(/ \(?(\d{4})\)?$/, (ending, stated) => (Number(stated) === year ? '' : ending))
+    .replace(CONCENTRATION_IN_NAME, (ending, stated) =>
+      formKey(stated) === formKey(form) ? '' : ending,
+    )
+    .split(' ');
+  const house = brandKey(brand);
+  const whole = keyOf(words.join(' '));
+  const beginsWithHouse =
+    whole.startsWith(house) &&
+    words.some((_, last) => keyOf(words.slice(0, last + 1).join(' ')) === house);
+  return `${house} ${beginsWithHouse ? whole.slice(house.length) : whole}`;
 }
 
 /** What makes a row the same row in the next import. Two files may both count their ids from 1. */
 export function rowKey({ identity, facts }: { identity: string | null; facts: Facts }): string {
   if (identity === null) {
-    return `name ${nameKey(facts)} ${facts.year} ${formKey(facts)}`;
+    return `name ${nameKey(facts)} ${facts.year} ${formKey(facts.form)}`;
   }
-  return /^https?:/.test(identity) ? identity : `id ${brandKey(facts.brand)} ${identity}`;
+  const id = identity.replace(/^(\d+)\.0$/, '$1');
+  return /^https?:/.test(id) ? id : `id ${brandKey(facts.brand)} ${id}`;
 }
 
 export const CONFLICT = -1;
@@ -62,7 +68,7 @@ export const CONFLICT = -1;
 export function closeness(one: Facts, other: Facts): number {
   const pairs = [
     [one.year, other.year],
-    [formKey(one), formKey(other)],
+    [formKey(one.form), formKey(other.form)],
   ];
   const stated = pairs.filter(pair => !pair.includes(undefined));
   if (

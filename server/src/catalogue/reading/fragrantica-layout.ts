@@ -2,7 +2,7 @@ import type { Layout } from './layout';
 
 const ACCORD_HEADERS = [1, 2, 3, 4, 5].map(rank => `mainaccord${rank}`);
 
-const SMALL_WORD = /^(and|au|by|de|del|des|di|du|en|et|for|in|of|ou|pour|sur|the|[dl]'.*)$/;
+const SMALL_WORD = /^(and|au|by|de|del|des|di|du|en|est|et|for|in|of|ou|pour|sur|the|[dl]'.*)$/;
 const INITIALS = /^(ck|ch|dkny|nyc?|vip|ysl|ed[ptc]|ii|iii|iv|vi|vii|viii|ix)$/;
 
 /** The best that can be made of a slug: "terre-d-hermes" becomes "Terre d'Hermes". */

@@ -1,4 +1,5 @@
 import type { Facts } from '../facts';
+import { fold } from '../fold';
 import { groupBy } from '../group-by';
 import { isSideProduct } from '../product-form';
 import { type CellReader, type Layout, RowError } from './layout';
@@ -14,11 +15,18 @@ function isFabricated(cell: CellReader): boolean {
   );
 }
 
+// Keeps positions, which `toLowerCase` moves after an "İ".
+const lowerAscii = (text: string) => text.replace(/[A-Z]/g, letter => letter.toLowerCase());
+
 /** With a concentration, a name ends in brand, year and concentration; some end in the brand alone. */
 function withoutBrandSuffix(cell: CellReader): string {
   const [name, brand, concentration] = ['Name', 'Brand', 'Concentration'].map(cell);
-  const hasSuffix = concentration || /[+(?]/.test(brand) || (cell('Number') && name === brand);
-  const start = name.slice(0, name.length - concentration.length).lastIndexOf(brand);
+  const hasSuffix =
+    concentration || /[+(?]/.test(brand) || (cell('Number') && fold(name) === fold(brand));
+  const start = lowerAscii(name).lastIndexOf(
+    lowerAscii(brand),
+    name.length - concentration.length - brand.length,
+  );
   const rest = name.slice(0, Math.max(start, 0)).trim();
   return hasSuffix && start >= 0 && (rest || cell('Number')) ? rest : name;
 }

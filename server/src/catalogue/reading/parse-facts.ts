@@ -7,7 +7,7 @@ import { type OwnCells, RowError } from './layout';
 const MAX_NAME_LENGTH = 300;
 const YEAR = /^(1[3-9]|20)\d\d([.,]0+)?$/;
 const COUNT = /^(\d{1,3}(?:[ ,.'’]\d{3}){1,2}|\d{1,9})(?:[.,]0{1,2})?$/;
-const NO_VALUE = /^(-|n\/?a|#n\/a|null|unknown)?$/i;
+const NO_VALUE = /^(-|n\/?a|#n\/a|nan|null|unknown)?$/i;
 
 const GENDER_WORDS: [GenderLean, RegExp][] = [
   ['feminine', /^(for)?(feminine|female|wom[ae]n|her|f|w)$/],
@@ -67,7 +67,7 @@ export function parseFacts(cells: OwnCells, warn: (cause: string) => void): Fact
 
   function parsed<T>(column: keyof OwnCells, parse: (text: string) => T, expected: string) {
     const text = stated(column);
-    const value = text === undefined ? undefined : parse(text);
+    const value = text === undefined ? undefined : parse(text.normalize('NFKC'));
     if (text !== undefined && value === undefined) {
       throw new RowError(`${column} "${text}" is not ${expected}`);
     }

@@ -1,4 +1,3 @@
-import { isStorable } from '../../../../shared/text';
 import { SetupError } from '../../common/setup-error';
 import type { Facts, Source } from '../facts';
 import { fold } from '../fold';
@@ -39,14 +38,14 @@ function checkCells(cells: string[], headers: string[]): void {
   if (cells.slice(headers.length).some(Boolean)) {
     throw new RowError('more cells than the header has; put quotes around a list');
   }
-  if (cells.every((cell, index) => !cell || fold(cell) === fold(headers[index]))) {
+  if (cells.every((cell, index) => !cell || cell === 'NA' || fold(cell) === fold(headers[index]))) {
     throw new RowError('repeats the header');
   }
   if (cells.some(cell => cell.length > MAX_CELL_LENGTH)) {
     throw new RowError(`a cell is longer than ${MAX_CELL_LENGTH} characters`);
   }
-  if (!cells.every(isStorable)) {
-    throw new RowError('holds a character that is not text');
+  if (cells.some(cell => /\p{Cc}/u.test(cell))) {
+    throw new RowError('holds a control character');
   }
 }
 

@@ -58,7 +58,8 @@ export async function readTable(file: string, encoding = 'UTF-8'): Promise<Table
     trim: true,
     relax_column_count: true,
     skip_records_with_empty_values: true,
-    on_record: (cells, { lines: line }) => {
+    on_record: (cells, { lines: lastLine }) => {
+      const line = lastLine - (cells.join('').match(/\n/g)?.length ?? 0);
       rows.push({ line, cells: cells.map(tidy) });
       return null;
     },

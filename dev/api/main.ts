@@ -3,6 +3,7 @@ import { systemClock } from '../../server/src/common/clock';
 import { listen } from '../../server/src/common/listen';
 import { runProgram } from '../../server/src/common/setup-error';
 import { databaseNameOf, openServingDatabase } from '../../server/src/database/open-database';
+import { trainedCurator } from '../../server/src/recommendations/curator';
 import { createDatabaseIfMissing } from './databases';
 import { devSettings, LOOPBACK } from './dev-environment';
 import { createDevServer } from './dev-server';
@@ -18,7 +19,7 @@ runProgram(async () => {
   );
   const problemsOnly = pino.multistream({ level: 'warn', stream: process.stderr });
   const app = await createDevServer(
-    { settings, database, mailer, clock: systemClock },
+    { settings, database, mailer, clock: systemClock, curator: trainedCurator },
     problemsOnly,
   );
   await app.enableShutdownHooks().init();

@@ -9,12 +9,14 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { json } from 'express';
 import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
+import { CollectionModule } from './collection/collection.module';
 import { limitPerAddress } from './common/address-limit';
 import { ErrorFilter } from './common/error.filter';
 import { PayloadPipe } from './common/payload.pipe';
 import { CoreModule, type ServerOptions } from './core.module';
 import { HealthController } from './health/health.controller';
 import { PerfumesModule } from './perfumes/perfumes.module';
+import { RecommendationsModule } from './recommendations/recommendations.module';
 import { UsersModule } from './users/users.module';
 import { FollowsModule } from './follows/follows.module';
 import { ReviewsModule } from './reviews/reviews.module';
@@ -23,6 +25,7 @@ import { ReportsModule } from './reports/reports.module';
 import { BannersModule } from './banners/banners.module';
 import { SearchModule } from './search/search.module';
 import { Settings } from './settings';
+import { TasteTestModule } from './taste-test/taste-test.module';
 import { SimilarUsersModule } from './similar-users/similar-users.module';
 
 const MAX_JSON_SIZE = '128kb';
@@ -37,6 +40,9 @@ const CODE_ROUTES = { paths: ['auth/code', 'auth/signin'], share: 1 / 20 };
     PerfumesModule,
     SearchModule,
     SimilarUsersModule,
+    TasteTestModule,
+    CollectionModule,
+    RecommendationsModule,
     UsersModule,
     FollowsModule,
     ReviewsModule,

@@ -3,6 +3,7 @@ import { Clock } from './common/clock';
 import { Database } from './database/database';
 import { MailService } from './mail/mail.service';
 import { Mailer } from './mail/mailer';
+import { Curator } from './recommendations/curator';
 import { Settings } from './settings';
 
 /** What an entry point hands to the server. */
@@ -12,16 +13,18 @@ export interface ServerOptions {
   database: Database;
   mailer: Mailer;
   clock: Clock;
+  curator: Curator;
 }
 
 @Module({})
 export class CoreModule {
-  static with({ settings, database, mailer, clock }: ServerOptions): DynamicModule {
+  static with({ settings, database, mailer, clock, curator }: ServerOptions): DynamicModule {
     const providers = [
       { provide: Settings, useValue: settings },
       { provide: Database, useValue: database },
       { provide: Mailer, useValue: mailer },
       { provide: Clock, useValue: clock },
+      { provide: Curator, useValue: curator },
       MailService,
     ];
     return { module: CoreModule, global: true, providers, exports: providers };

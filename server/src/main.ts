@@ -6,6 +6,7 @@ import { listen } from './common/listen';
 import { runProgram, SetupError } from './common/setup-error';
 import { createServer } from './create-server';
 import { openServingDatabase } from './database/open-database';
+import { trainedCurator } from './recommendations/curator';
 import { checkEnvironment, MAIL_RULES, SERVER_RULES, settingsFrom } from './settings';
 
 // nodemailer's own time-outs run to minutes, while a member is waiting for the answer.
@@ -31,7 +32,7 @@ runProgram(async () => {
     { from: read('MAIL_FROM') },
   );
   const app = await createServer(
-    { settings, database, mailer, clock: systemClock },
+    { settings, database, mailer, clock: systemClock, curator: trainedCurator },
     pino.destination(),
   );
   await app.enableShutdownHooks().init();

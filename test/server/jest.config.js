@@ -4,6 +4,7 @@ module.exports = {
   roots: ['server/src', 'shared', 'test/server', 'dev'],
   testMatch: ['**/*.spec.ts'],
   testEnvironment: 'node',
+  setupFiles: ['<rootDir>/test/server/setup.js'],
   transform: {
     '\\.ts$': [
       '@swc/jest',

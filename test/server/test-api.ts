@@ -2,6 +2,7 @@ import { devSettings, LOOPBACK } from '../../dev/api/dev-environment';
 import { createDevServer } from '../../dev/api/dev-server';
 import { Mailbox } from '../../dev/api/mailbox';
 import { openServingDatabase } from '../../server/src/database/open-database';
+import { trainedCurator } from '../../server/src/recommendations/curator';
 import { addPerfume } from './add-perfume';
 import { MovableClock } from './movable-clock';
 import { createTestDatabase } from './test-database';
@@ -22,6 +23,7 @@ export async function startApi({ env = {}, prepare = async _database => {}, ...s
     database,
     mailer: new Mailbox(),
     clock: new MovableClock(),
+    curator: trainedCurator,
     ...standIns,
   };
   const logs = [];

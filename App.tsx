@@ -3,6 +3,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ToastProvider from './components/ToastProvider';
+import { DeletionProvider } from './contexts/DeletionContext';
 import { type Platform, ServicesProvider } from './contexts/ServicesContext';
 import RootNavigator from './navigation/RootNavigator';
 
@@ -11,11 +12,13 @@ export default function App(platform: Platform) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
-        <ServicesProvider {...platform}>
-          <ToastProvider>
-            <RootNavigator />
-          </ToastProvider>
-        </ServicesProvider>
+        <DeletionProvider>
+          <ServicesProvider {...platform}>
+            <ToastProvider>
+              <RootNavigator />
+            </ToastProvider>
+          </ServicesProvider>
+        </DeletionProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

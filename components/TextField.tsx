@@ -60,7 +60,7 @@ export default function TextField({
           textAlignVertical={input.multiline ? 'top' : 'center'}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          className={clsx('min-w-0 flex-1 py-3.5 pr-4 outline-none', inputClassName)}
+          className={clsx('min-w-0 flex-1 py-3.5 pr-4 web:outline-none', inputClassName)}
           style={INPUT_TEXT}
           {...input}
         />

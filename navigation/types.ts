@@ -22,6 +22,7 @@ export type StackParams = {
   SignIn: { signedOut: true } | undefined;
   Settings: undefined;
   DeleteAccount: undefined;
+  DeletionOutcome: undefined;
   Admin: undefined;
   BannerEditor: { bannerId?: string };
 };

@@ -19,6 +19,10 @@ export class ApiClient {
     return this.request<Answer>({ method: 'GET', path, query });
   }
 
+  download(path: string) {
+    return this.request({ method: 'GET', path, isDownload: true });
+  }
+
   getAsGuest<Answer>(path: string) {
     return this.send<Answer>({ method: 'GET', path });
   }

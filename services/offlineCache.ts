@@ -77,16 +77,19 @@ function bounded(client: PersistedClient): PersistedClient {
   return { ...client, clientState: { queries, mutations: [] } };
 }
 
+/** A cache that was saved for someone other than the current owner is thrown away. */
 export function offlineCacheIn(
   storage: PersonalStorage,
+  owner: () => string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({
       storage,
       key: 'offlineCache',
-      serialize: client => JSON.stringify(bounded(client)),
+      serialize: client => JSON.stringify({ ...bounded(client), buster: owner() }),
       deserialize: saved => bounded(JSON.parse(saved)),
     }),
+    buster: owner(),
     maxAge: CACHE_LIFETIME,
     dehydrateOptions: {
       shouldDehydrateQuery: query => query.state.data !== undefined && isOneOf(SAVED_KINDS, query),

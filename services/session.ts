@@ -31,6 +31,7 @@ export function openSession({ apiUrl, device, tokens, onEnd }: SessionOptions) {
   );
   const storage = new PersonalStorage();
   const queryClient = createQueryClient();
+  const offlineCache = offlineCacheIn(storage, () => credentials.claims?.sub ?? 'guest');
   let ended: Promise<void> | undefined;
 
   async function erase(): Promise<void> {
@@ -48,5 +49,5 @@ export function openSession({ apiUrl, device, tokens, onEnd }: SessionOptions) {
     return ended;
   }
 
-  return { api, credentials, storage, queryClient, offlineCache: offlineCacheIn(storage), end };
+  return { api, credentials, storage, queryClient, offlineCache, end };
 }

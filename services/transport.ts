@@ -4,7 +4,7 @@ import { ERROR_STATUS, type ErrorBody } from '../shared/responses/common';
 import { ApiError } from './apiError';
 
 const TIMEOUT = 15 * SECOND;
-const UPLOAD_TIMEOUT = MINUTE;
+const FILE_TIMEOUT = 2 * MINUTE;
 
 export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -13,6 +13,8 @@ export interface ApiRequest {
   query?: object;
   /** Sent as JSON, or as multipart if it is `FormData`. */
   body?: object;
+  /** The answer is a file, which may take longer. */
+  isDownload?: boolean;
 }
 
 /** Sends one request. Every failure is an `ApiError`. */
@@ -39,10 +41,13 @@ async function answerOf<Answer>(response: Response): Promise<Answer> {
 }
 
 export function createTransport(apiUrl: string, language: () => Language): Transport {
-  return async ({ method, path, query, body }, accessToken) => {
+  return async ({ method, path, query, body, isDownload }, accessToken) => {
     const isUpload = body instanceof FormData;
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), isUpload ? UPLOAD_TIMEOUT : TIMEOUT);
+    const timer = setTimeout(
+      () => deadline.abort(),
+      isUpload || isDownload ? FILE_TIMEOUT : TIMEOUT,
+    );
     try {
       const response = await fetch(apiUrl + path + queryString(query), {
         method,

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSaveNickname } from '../../hooks/useAccount';
 import { usePayloadForm } from '../../hooks/usePayloadForm';
 import { NICKNAME_LENGTH } from '../../shared/limits';
+import { normaliseNickname } from '../../shared/nickname';
 import { NicknamePayload } from '../../shared/payloads/accounts';
 import DiscardGuard from '../DiscardGuard';
+import OfflineNotice from '../OfflineNotice';
 import SubmitButton from '../SubmitButton';
 import TextField from '../TextField';
 
@@ -23,7 +25,7 @@ export default function NicknameForm({ nickname, submitLabel, onSaved }: Nicknam
     fieldOfError: { nickname_taken: 'nickname' },
     onSubmit: payload => save.mutateAsync(payload).then(onSaved),
   });
-  const isChanged = form.values.nickname !== nickname;
+  const isChanged = normaliseNickname(form.values.nickname) !== nickname;
   return (
     <>
       <TextField
@@ -35,8 +37,8 @@ export default function NicknameForm({ nickname, submitLabel, onSaved }: Nicknam
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      {isChanged && <SubmitButton form={form} label={submitLabel} />}
-      <DiscardGuard when={form.dirty && !form.isSubmitting} />
+      {isChanged ? <SubmitButton form={form} label={submitLabel} /> : <OfflineNotice />}
+      <DiscardGuard when={isChanged && form.dirty && !form.isSubmitting} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import StepIntro from '../../components/account/StepIntro';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import SubmitButton from '../../components/SubmitButton';
@@ -11,7 +12,6 @@ import { usePayloadForm } from '../../hooks/usePayloadForm';
 import { SIGN_IN_CODE_MINUTES } from '../../shared/limits';
 import { SignInPayload } from '../../shared/payloads/accounts';
 import { errorMessage } from '../../utils/errorMessage';
-import StepIntro from './StepIntro';
 
 interface CodeStepProps {
   email: string;

@@ -1,11 +1,11 @@
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useTranslation } from 'react-i18next';
+import StepIntro from '../../components/account/StepIntro';
 import SubmitButton from '../../components/SubmitButton';
 import TextField from '../../components/TextField';
 import { useRequestCode } from '../../hooks/useAuth';
 import { usePayloadForm } from '../../hooks/usePayloadForm';
 import { CodeRequestPayload } from '../../shared/payloads/accounts';
-import StepIntro from './StepIntro';
 
 interface EmailStepProps {
   email: string;

@@ -2,9 +2,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import NicknameForm from '../../components/account/NicknameForm';
+import StepIntro from '../../components/account/StepIntro';
 import QueryView from '../../components/QueryView';
 import { useAccount } from '../../hooks/useAccount';
-import StepIntro from './StepIntro';
 
 /** Is done as soon as the account has a nickname: at once for a member who returns. */
 export default function NicknameStep({ onDone }: { onDone(): void }) {

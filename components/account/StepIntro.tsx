@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import IconBadge from '../../components/IconBadge';
+import AppText from '../AppText';
+import IconBadge from '../IconBadge';
 
 interface StepIntroProps {
   icon: LucideIcon;

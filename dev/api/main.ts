@@ -4,6 +4,8 @@ import { listen } from '../../server/src/common/listen';
 import { runProgram } from '../../server/src/common/setup-error';
 import { databaseNameOf, openServingDatabase } from '../../server/src/database/open-database';
 import { trainedCurator } from '../../server/src/recommendations/curator';
+import { sampleAddress } from '../seed/sample-members';
+import { seed } from '../seed/seed';
 import { createDatabaseIfMissing } from './databases';
 import { devSettings, LOOPBACK } from './dev-environment';
 import { createDevServer } from './dev-server';
@@ -22,9 +24,16 @@ runProgram(async () => {
     { settings, database, mailer, clock: systemClock, curator: trainedCurator },
     problemsOnly,
   );
+  if (!(await database.first('SELECT id FROM perfumes LIMIT 1'))) {
+    await seed(app);
+  }
   await app.enableShutdownHooks().init();
   await listen(app.getHttpServer(), { port: settings.port, host: LOOPBACK });
   console.log(
     `API: http://${LOOPBACK}:${settings.port} (database ${databaseNameOf(settings.databaseUrl)})`,
+  );
+  console.log(
+    'Sign in with any address: its code is printed here and shown beside the app.\n' +
+      `A seeded database also has ${sampleAddress('amber_hours')} and ${sampleAddress('moderator')}.`,
   );
 });

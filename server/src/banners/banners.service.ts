@@ -9,6 +9,7 @@ import { ApiError, orNotFound } from '../common/api-error';
 import { onlyPage } from '../common/paging';
 import { Database } from '../database/database';
 import type { Queries } from '../database/queries';
+import { dropImagesIfUnused } from '../images/drop-unused-images';
 import { Image } from '../images/entities/image.entity';
 import { ImagesService } from '../images/images.service';
 import { normaliseImage } from '../images/normalise-image';
@@ -45,12 +46,14 @@ export class BannersService {
   }
 
   update(moderatorId: string, id: string, payload: BannerPayload): Promise<Banner> {
-    return this.change(moderatorId, (tx, banners) => {
+    return this.change(moderatorId, async (tx, banners) => {
       const stored = orNotFound(
         banners.find(banner => banner.id === id),
         'banner',
       );
-      return this.save(tx, { ...stored, ...payload });
+      const saved = await this.save(tx, { ...stored, ...payload });
+      await dropImagesIfUnused(tx, [stored.imageId]);
+      return saved;
     });
   }
 

@@ -64,3 +64,19 @@ test('an avatar cannot be a banner’s image', async () => {
   ).body;
   expect((await create({ imageId: avatarUrl.split('/').pop() })).status).toBe(404);
 });
+
+test('a replaced image goes once no banner shows it', async () => {
+  const banners = [(await create()).body, (await create()).body];
+  const upload = await moderator
+    .post('/admin/banner-images')
+    .attach('file', await smallJpeg(), 'b.jpg');
+  const statuses = [];
+  for (const banner of banners) {
+    await moderator
+      .put(`/admin/banners/${banner.id}`)
+      .send({ ...banner, ...upload.body })
+      .expect(200);
+    statuses.push((await fetch(banner.imageUrl)).status);
+  }
+  expect(statuses).toEqual([200, 404]);
+});

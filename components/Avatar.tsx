@@ -1,7 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Image, View } from 'react-native';
 import { COLORS } from '../theme/colors';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 interface AvatarProps {
   /** Null for a deleted member. */
@@ -20,14 +20,14 @@ export default function Avatar({ member, size = 40 }: AvatarProps) {
       style={square}
     >
       {initial ? (
-        <AppText
+        <StyledText
           variant="heading"
           tone="accent"
           allowFontScaling={false}
           style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
         >
           {initial.toUpperCase()}
-        </AppText>
+        </StyledText>
       ) : (
         <UserRound size={size / 2} color={COLORS.quiet} />
       )}

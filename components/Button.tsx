@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { type ColorName, COLORS } from '../theme/colors';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 const VARIANTS = {
   primary: { surface: 'bg-accent', tone: 'inverse' },
@@ -57,13 +57,13 @@ export default function Button({
       ) : (
         Icon && <Icon size={compact ? 16 : 18} color={COLORS[tone]} />
       )}
-      <AppText
+      <StyledText
         variant={compact ? 'label' : 'bodyStrong'}
         tone={tone}
         className="shrink text-center"
       >
         {label}
-      </AppText>
+      </StyledText>
     </Pressable>
   );
 }

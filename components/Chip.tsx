@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, View } from 'react-native';
 import { type ColorName, COLORS } from '../theme/colors';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 const VARIANTS = {
   outlined: { surface: 'border-rule bg-card', tone: 'ink' },
@@ -56,9 +56,9 @@ export default function Chip({
         )}
       >
         {Icon && <Icon size={14} color={COLORS[tone]} />}
-        <AppText variant="label" tone={tone} numberOfLines={1} className="shrink">
+        <StyledText variant="label" tone={tone} numberOfLines={1} className="shrink">
           {label}
-        </AppText>
+        </StyledText>
         {TrailingIcon && <TrailingIcon size={14} color={COLORS[tone]} />}
       </View>
     </Pressable>

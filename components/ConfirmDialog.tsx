@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import AppText from './AppText';
+import StyledText from './StyledText';
 import Button from './Button';
 import Card from './Card';
 import Overlay from './Overlay';
@@ -38,12 +38,12 @@ export default function ConfirmDialog({
     >
       <Card className="max-h-[85%] w-full max-w-sm">
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
-          <AppText role="heading" variant="title">
+          <StyledText role="heading" variant="title">
             {title}
-          </AppText>
-          <AppText tone="quiet" className="mb-3">
+          </StyledText>
+          <StyledText tone="quiet" className="mb-3">
             {message}
-          </AppText>
+          </StyledText>
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import AppText from './AppText';
+import StyledText from './StyledText';
 import Button, { type ButtonProps } from './Button';
 import IconBadge from './IconBadge';
 
@@ -15,13 +15,13 @@ export default function EmptyState({ icon, title, message, action }: EmptyStateP
   return (
     <View className="grow items-center justify-center gap-2 px-5 py-8">
       <IconBadge icon={icon} />
-      <AppText role="heading" variant="title" className="text-center">
+      <StyledText role="heading" variant="title" className="text-center">
         {title}
-      </AppText>
+      </StyledText>
       {message !== undefined && (
-        <AppText tone="quiet" className="max-w-xs text-center">
+        <StyledText tone="quiet" className="max-w-xs text-center">
           {message}
-        </AppText>
+        </StyledText>
       )}
       {action && <Button className="mt-3 min-w-44" {...action} />}
     </View>

@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { COLORS } from '../theme/colors';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 const TONES = {
   accent: { surface: 'bg-tint', icon: Info },
@@ -35,9 +35,9 @@ export default function Notice({
       className={clsx('flex-row items-center gap-2.5 rounded-field px-4 py-3', TONES[tone].surface)}
     >
       <Icon size={18} color={COLORS[tone]} />
-      <AppText variant="caption" tone={tone} className="flex-1">
+      <StyledText variant="caption" tone={tone} className="flex-1">
         {message}
-      </AppText>
+      </StyledText>
     </View>
   );
 }

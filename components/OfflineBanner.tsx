@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '../hooks/useOnline';
 import { COLORS } from '../theme/colors';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 export default function OfflineBanner() {
   const { t } = useTranslation();
@@ -14,9 +14,9 @@ export default function OfflineBanner() {
       className="flex-row items-center justify-center gap-2 bg-ink px-5 py-2"
     >
       <WifiOff size={14} color={COLORS.inverse} />
-      <AppText variant="label" tone="inverse" className="shrink">
+      <StyledText variant="label" tone="inverse" className="shrink">
         {t('common.offline.banner')}
-      </AppText>
+      </StyledText>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from './AppText';
+import StyledText from './StyledText';
 import IconButton from './IconButton';
 
 export interface ScreenHeaderProps {
@@ -31,14 +31,14 @@ export default function ScreenHeader({ title, subtitle, action }: ScreenHeaderPr
       )}
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant={isTab ? 'display' : 'heading'} numberOfLines={2}>
+          <StyledText role="heading" variant={isTab ? 'display' : 'heading'} numberOfLines={2}>
             {title}
-          </AppText>
+          </StyledText>
         )}
         {subtitle !== undefined && (
-          <AppText variant={isTab ? 'body' : 'caption'} tone="quiet" numberOfLines={2}>
+          <StyledText variant={isTab ? 'body' : 'caption'} tone="quiet" numberOfLines={2}>
             {subtitle}
-          </AppText>
+          </StyledText>
         )}
       </View>
       {action}

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 interface SectionHeaderProps {
   title: string;
@@ -12,9 +12,9 @@ interface SectionHeaderProps {
 export default function SectionHeader({ title, action, className }: SectionHeaderProps) {
   return (
     <View className={clsx('flex-row items-center gap-3', className)}>
-      <AppText role="heading" variant="heading" className="flex-1">
+      <StyledText role="heading" variant="heading" className="flex-1">
         {title}
-      </AppText>
+      </StyledText>
       {action}
     </View>
   );

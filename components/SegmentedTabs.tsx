@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { Pressable, View } from 'react-native';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 interface SegmentedTabsProps<Option> {
   options: readonly Option[];
@@ -28,13 +28,13 @@ export default function SegmentedTabs<Option extends string>({
             option === value ? 'bg-accent' : 'bg-card',
           )}
         >
-          <AppText
+          <StyledText
             variant="label"
             tone={option === value ? 'inverse' : 'quiet'}
             className="text-center"
           >
             {labelOf(option)}
-          </AppText>
+          </StyledText>
         </Pressable>
       ))}
     </View>

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 const SURFACES = { accent: 'bg-tint', quiet: 'bg-rule', danger: 'bg-blush' };
 
@@ -13,9 +13,9 @@ interface TagProps {
 export default function Tag({ label, tone = 'accent', className }: TagProps) {
   return (
     <View className={clsx('max-w-full rounded-full px-2.5 py-1', SURFACES[tone], className)}>
-      <AppText variant="label" tone={tone}>
+      <StyledText variant="label" tone={tone}>
         {label}
-      </AppText>
+      </StyledText>
     </View>
   );
 }

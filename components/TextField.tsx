@@ -6,7 +6,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { textLength } from '../shared/text';
 import { COLORS } from '../theme/colors';
 import { FONTS } from '../theme/typography';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 // No line height: with one, iOS sets a single line off centre.
 const INPUT_TEXT = { fontFamily: FONTS.regular, fontSize: 16, color: COLORS.ink };
@@ -44,7 +44,7 @@ export default function TextField({
 
   return (
     <View className={clsx('gap-1.5', className)}>
-      {!hideLabel && <AppText variant="label">{label}</AppText>}
+      {!hideLabel && <StyledText variant="label">{label}</StyledText>}
       <View
         className={clsx(
           'flex-row items-center gap-2 rounded-field border bg-card pl-4',
@@ -68,13 +68,13 @@ export default function TextField({
       </View>
       {(error ?? hint ?? limit) !== undefined && (
         <View className="flex-row gap-3">
-          <AppText variant="caption" tone={error ? 'danger' : 'quiet'} className="flex-1">
+          <StyledText variant="caption" tone={error ? 'danger' : 'quiet'} className="flex-1">
             {error ?? hint}
-          </AppText>
+          </StyledText>
           {limit !== undefined && (
-            <AppText variant="caption" tone={length > limit ? 'danger' : 'quiet'}>
+            <StyledText variant="caption" tone={length > limit ? 'danger' : 'quiet'}>
               {length}/{limit}
-            </AppText>
+            </StyledText>
           )}
         </View>
       )}

@@ -8,7 +8,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SECOND } from '../shared/durations';
 import { SHADOWS } from '../theme/shadows';
 import { errorMessage } from '../utils/errorMessage';
-import AppText from './AppText';
+import StyledText from './StyledText';
 import Button from './Button';
 
 const SHOWN_FOR = 6 * SECOND;
@@ -54,9 +54,9 @@ export default function ToastProvider({ children }: PropsWithChildren) {
           )}
           style={[SHADOWS.floating, { bottom: bottom + ABOVE_TAB_BAR }]}
         >
-          <AppText variant="label" tone="inverse" className="flex-1 p-3">
+          <StyledText variant="label" tone="inverse" className="flex-1 p-3">
             {toast.message}
-          </AppText>
+          </StyledText>
           {toast.onUndo && (
             <Button compact variant="tinted" label={t('common.undo')} onPress={undo} />
           )}

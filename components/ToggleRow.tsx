@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { Pressable, View } from 'react-native';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 interface ToggleRowProps {
   label: string;
@@ -23,7 +23,7 @@ export default function ToggleRow({ label, value, onChange, disabled }: ToggleRo
         disabled && 'opacity-40',
       )}
     >
-      <AppText className="flex-1">{label}</AppText>
+      <StyledText className="flex-1">{label}</StyledText>
       <View
         className={clsx(
           'w-12 rounded-full p-[3px]',

@@ -8,7 +8,7 @@ import HomeScreen from '../screens/home/HomeScreen';
 import OwnProfileScreen from '../screens/profile/OwnProfileScreen';
 import ForYouScreen from '../screens/recommendations/ForYouScreen';
 import SearchScreen from '../screens/search/SearchScreen';
-import FloatingTabBar from './FloatingTabBar';
+import TabBar from './TabBar';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -19,7 +19,7 @@ export default function Tabs() {
   const { t } = useTranslation();
   return (
     <Tab.Navigator
-      tabBar={props => <FloatingTabBar {...props} />}
+      tabBar={props => <TabBar {...props} />}
       screenOptions={({ route }) => {
         const Icon = ICONS[route.name];
         return {

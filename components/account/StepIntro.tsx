@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 import IconBadge from '../IconBadge';
 
 interface StepIntroProps {
@@ -13,10 +13,10 @@ export default function StepIntro({ icon, title, message }: StepIntroProps) {
   return (
     <View className="gap-2 py-2">
       <IconBadge icon={icon} />
-      <AppText role="heading" variant="display">
+      <StyledText role="heading" variant="display">
         {title}
-      </AppText>
-      <AppText tone="quiet">{message}</AppText>
+      </StyledText>
+      <StyledText tone="quiet">{message}</StyledText>
     </View>
   );
 }

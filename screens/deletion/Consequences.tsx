@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import Card from '../../components/Card';
 import type { DeletionPreview } from '../../shared/responses/accounts';
 import { formatDate } from '../../utils/format';
@@ -21,12 +21,12 @@ export default function Consequences({ preview, erasePostsNow }: ConsequencesPro
   return (
     <Card className="gap-4 p-4">
       <Fact heading={t('deletion.erasedNow')}>
-        <AppText>{t('deletion.personal', counts)}</AppText>
-        {erasePostsNow && <AppText>{t('deletion.postsNow', counts)}</AppText>}
+        <StyledText>{t('deletion.personal', counts)}</StyledText>
+        {erasePostsNow && <StyledText>{t('deletion.postsNow', counts)}</StyledText>}
       </Fact>
       <Fact heading={t('deletion.erasedBy', { date: formatDate(preview.purgeBy) })}>
-        {!erasePostsNow && <AppText>{t('deletion.postsLater', counts)}</AppText>}
-        <AppText>{t('deletion.learned')}</AppText>
+        {!erasePostsNow && <StyledText>{t('deletion.postsLater', counts)}</StyledText>}
+        <StyledText>{t('deletion.learned')}</StyledText>
       </Fact>
     </Card>
   );

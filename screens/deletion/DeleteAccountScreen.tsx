@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import Button from '../../components/Button';
 import OfflineNotice from '../../components/OfflineNotice';
 import QueryView from '../../components/QueryView';
@@ -30,7 +30,7 @@ export default function DeleteAccountScreen() {
 
   return (
     <Screen title={t('deletion.title')}>
-      <AppText tone="quiet">{t('deletion.intro')}</AppText>
+      <StyledText tone="quiet">{t('deletion.intro')}</StyledText>
       <QueryView query={preview} skeleton={<Skeleton className="h-56" />}>
         {counts => <Consequences preview={counts} erasePostsNow={erasePostsNow} />}
       </QueryView>

@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 
 export default function Fact({ heading, children }: PropsWithChildren<{ heading: string }>) {
   return (
     <View className="gap-1">
-      <AppText role="heading" variant="overline" tone="quiet">
+      <StyledText role="heading" variant="overline" tone="quiet">
         {heading}
-      </AppText>
+      </StyledText>
       {children}
     </View>
   );

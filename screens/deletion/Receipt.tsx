@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { useServices } from '../../contexts/ServicesContext';
@@ -30,14 +30,14 @@ export default function Receipt({ receiptKey, state, purgeBy }: DeletionReceipt)
       <Card className="gap-4 p-4">
         {state !== 'purged' && (
           <Fact heading={t('deletion.erasedBy', { date: formatDate(purgeBy) })}>
-            <AppText>{t('deletion.receipt.rest')}</AppText>
+            <StyledText>{t('deletion.receipt.rest')}</StyledText>
           </Fact>
         )}
         <Fact heading={t('deletion.receipt.heading')}>
-          <AppText>{t('deletion.receipt.keepLink')}</AppText>
-          <AppText selectable variant="caption" tone="accent">
+          <StyledText>{t('deletion.receipt.keepLink')}</StyledText>
+          <StyledText selectable variant="caption" tone="accent">
             {link}
-          </AppText>
+          </StyledText>
         </Fact>
         <Button
           compact

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';
 import { nicknameKey } from '../../shared/nickname';
@@ -14,7 +14,7 @@ interface TypedConfirmationProps {
   onConfirm(): void;
 }
 
-const Word = ({ text }: { text: string }) => <AppText variant="bodyStrong">{text}</AppText>;
+const Word = ({ text }: { text: string }) => <StyledText variant="bodyStrong">{text}</StyledText>;
 
 /** A member who has no nickname yet types their email instead. */
 export default function TypedConfirmation({
@@ -28,13 +28,13 @@ export default function TypedConfirmation({
   const expected = account.nickname ?? account.email;
   return (
     <View className="mt-auto gap-3 pt-2">
-      <AppText>
+      <StyledText>
         <Trans
           t={t}
           i18nKey="deletion.typeToConfirm"
           components={{ word: <Word text={expected} /> }}
         />
-      </AppText>
+      </StyledText>
       <TextField
         label={t(account.nickname ? 'auth.nickname.label' : 'auth.email.label')}
         hideLabel

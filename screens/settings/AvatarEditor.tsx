@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -23,9 +23,9 @@ export default function AvatarEditor({ account }: { account: Account }) {
     <Card className="flex-row items-center gap-4 p-4">
       <Avatar member={account} size={64} />
       <View className="flex-1 items-start gap-2">
-        <AppText variant="caption" tone="quiet" numberOfLines={1} className="max-w-full">
+        <StyledText variant="caption" tone="quiet" numberOfLines={1} className="max-w-full">
           {account.email}
-        </AppText>
+        </StyledText>
         <Button
           compact
           variant="tinted"

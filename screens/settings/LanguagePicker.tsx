@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import { useToast } from '../../contexts/ToastContext';
 import { currentLanguage } from '../../locales/i18n';
 import { chooseLanguage } from '../../services/language';
@@ -21,7 +21,7 @@ export default function LanguagePicker() {
   const toast = useToast();
   return (
     <View className="gap-1.5">
-      <AppText variant="label">{t('settings.language')}</AppText>
+      <StyledText variant="label">{t('settings.language')}</StyledText>
       <View className="overflow-hidden rounded-field border border-rule bg-card px-3">
         <Picker
           accessibilityLabel={t('settings.language')}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable } from 'react-native';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import { type ColorName, COLORS } from '../../theme/colors';
 
 interface SettingsRowProps {
@@ -24,9 +24,9 @@ export default function SettingsRow({
       className="flex-row items-center gap-3 p-4 active:opacity-60"
     >
       <Icon size={20} color={COLORS[tone]} />
-      <AppText tone={tone} className="flex-1">
+      <StyledText tone={tone} className="flex-1">
         {label}
-      </AppText>
+      </StyledText>
       <ChevronRight size={18} color={COLORS.control} />
     </Pressable>
   );

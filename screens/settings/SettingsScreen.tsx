@@ -1,7 +1,7 @@
 import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Screen from '../../components/Screen';
@@ -38,7 +38,7 @@ export default function SettingsScreen({ navigation }: StackScreenProps<'Setting
         </Card>
       ) : (
         <Card className="mt-2 gap-3 p-4">
-          <AppText tone="quiet">{t('settings.guest')}</AppText>
+          <StyledText tone="quiet">{t('settings.guest')}</StyledText>
           <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
         </Card>
       )}

@@ -2,12 +2,17 @@ import { Text, type TextProps } from 'react-native';
 import { type ColorName, COLORS } from '../theme/colors';
 import { TYPE_SCALE } from '../theme/typography';
 
-interface AppTextProps extends TextProps {
+interface StyledTextProps extends TextProps {
   variant?: keyof typeof TYPE_SCALE;
   tone?: ColorName;
 }
 
-export default function AppText({ variant = 'body', tone = 'ink', style, ...props }: AppTextProps) {
+export default function StyledText({
+  variant = 'body',
+  tone = 'ink',
+  style,
+  ...props
+}: StyledTextProps) {
   return (
     <Text
       maxFontSizeMultiplier={2}

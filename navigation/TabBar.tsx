@@ -5,18 +5,13 @@ import {
 import clsx from 'clsx';
 import { useContext } from 'react';
 import { Pressable, View } from 'react-native';
-import AppText from '../components/AppText';
+import StyledText from '../components/StyledText';
 import { COLORS } from '../theme/colors';
 import { SHADOWS } from '../theme/shadows';
 
 const MIN_BOTTOM_GAP = 16;
 
-export default function FloatingTabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-}: BottomTabBarProps) {
+export default function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -45,9 +40,9 @@ export default function FloatingTabBar({
               )}
             >
               {tabBarIcon?.({ focused, color: COLORS[tone], size: 20 })}
-              <AppText variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <StyledText variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {title}
-              </AppText>
+              </StyledText>
             </Pressable>
           );
         })}

@@ -14,6 +14,7 @@ import { limitPerAddress } from './common/address-limit';
 import { ErrorFilter } from './common/error.filter';
 import { PayloadPipe } from './common/payload.pipe';
 import { CoreModule, type ServerOptions } from './core.module';
+import { DeletionModule } from './deletion/deletion.module';
 import { HealthController } from './health/health.controller';
 import { PerfumesModule } from './perfumes/perfumes.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
@@ -49,6 +50,7 @@ const CODE_ROUTES = { paths: ['auth/code', 'auth/signin'], share: 1 / 20 };
     CommentsModule,
     ReportsModule,
     BannersModule,
+    DeletionModule,
   ],
   controllers: [HealthController],
   providers: [

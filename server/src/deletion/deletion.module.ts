@@ -1,0 +1,23 @@
+import { Module } from '@nestjs/common';
+import { ConfirmationMail } from './confirmation-mail';
+import { DeletionController } from './deletion.controller';
+import { DeletionService } from './deletion.service';
+import { DeletionWorker } from './deletion.worker';
+import { Ledger } from './ledger/ledger';
+import { MemberDataService } from './member-data.service';
+import { PurgeService } from './purge.service';
+import { ReplayService } from './replay.service';
+
+@Module({
+  controllers: [DeletionController],
+  providers: [
+    ConfirmationMail,
+    DeletionService,
+    DeletionWorker,
+    Ledger,
+    MemberDataService,
+    PurgeService,
+    ReplayService,
+  ],
+})
+export class DeletionModule {}

@@ -1,0 +1,51 @@
+import type { Queries } from '../database/queries';
+import { nextGeneration } from '../training/forgetting';
+import { type LedgerEntry, purgeDateOf } from './ledger/ledger-entry';
+import { MEMBER_TABLES, USER_COLUMN_RULES } from './rules';
+
+const ERASED_TABLES = MEMBER_TABLES.filter(({ fate }) => fate === 'erased');
+const COLUMN_RESETS = Object.entries(USER_COLUMN_RULES)
+  .filter(([, { fate }]) => fate === 'erased')
+  .map(([column]) => `${column} = DEFAULT`);
+
+/** Carries out a ledger entry. Doing so again changes nothing. */
+export async function erase(tx: Queries, entry: LedgerEntry): Promise<void> {
+  const { userId, at, erasePostsNow, receiptHash } = entry;
+  // Waits for the member's writes in flight and for new followers, and holds off later ones.
+  if (!(await tx.first('SELECT id FROM users WHERE id = $1 FOR UPDATE', [userId]))) {
+    return recordAbsent(tx, [entry]);
+  }
+  for (const { table, rows } of ERASED_TABLES) {
+    await tx.rows(`DELETE FROM ${table} WHERE ${rows}`, [userId]);
+  }
+  await tx.rows(
+    `UPDATE users SET ${COLUMN_RESETS}, deleted_at = $2 WHERE id = $1 AND deleted_at IS NULL`,
+    [userId, at],
+  );
+  await tx.rows(
+    `INSERT INTO deletions (receipt_hash, user_id, erase_posts_now, purge_by, awaited_generation)
+     VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`,
+    [receiptHash, userId, erasePostsNow, purgeDateOf(at), await nextGeneration(tx)],
+  );
+}
+
+/**
+ * For members who have no row. They joined after the restored backup was made, or were just purged
+ * under another receipt, so these receipts wait for any retraining that such a purge waits for.
+ */
+export async function recordAbsent(queries: Queries, entries: LedgerEntry[]): Promise<void> {
+  await queries.rows(
+    `INSERT INTO deletions (receipt_hash, erase_posts_now, purge_by, awaited_generation)
+     SELECT *, (
+       SELECT max(awaited_generation) FROM deletions
+       WHERE awaited_generation IS NOT NULL AND user_id IS NULL
+     )
+     FROM unnest($1::text[], $2::boolean[], $3::timestamptz[]) ORDER BY 1
+     ON CONFLICT DO NOTHING`,
+    [
+      entries.map(entry => entry.receiptHash),
+      entries.map(entry => entry.erasePostsNow),
+      entries.map(entry => purgeDateOf(entry.at)),
+    ],
+  );
+}

@@ -1,0 +1,9 @@
+const START = '/delete-account';
+
+export const PAGE_PATHS = {
+  start: START,
+  code: `${START}/code`,
+  confirm: `${START}/confirm`,
+  receipt: (receiptKey: string) => `${START}/receipt/${receiptKey}`,
+  font: (file: string) => `${START}/fonts/${file}`,
+};

@@ -18,9 +18,9 @@ export const browserCardCapture: CardCapture = {
     image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(copy))}`;
     await image.decode();
 
-    const { width, height } = image;
+    const { clientWidth: width, clientHeight: height } = card.elementRef.current;
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
-    canvas.getContext('2d')?.drawImage(image, 0, 0);
+    canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
     return canvas.toDataURL('image/png').split(',')[1];
   },
 };

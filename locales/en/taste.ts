@@ -3,6 +3,8 @@ export const taste = {
     title: 'Taste test',
     progress: '{{number}} of {{total}}',
     question: 'Question {{number}} of {{total}}. {{prompt}}',
+    option: '{{label}}. {{hint}}',
+    chosenOption: '{{label}}. {{hint}}. Your answer',
     leave: 'Finish later',
     draftNotSaved: 'Your progress couldn’t be saved. Finish before you close the app.',
   },

@@ -5,6 +5,8 @@ export const taste: typeof english = {
     title: 'Test olfactif',
     progress: '{{number}} sur {{total}}',
     question: 'Question {{number}} sur {{total}}. {{prompt}}',
+    option: '{{label}}. {{hint}}',
+    chosenOption: '{{label}}. {{hint}}. Votre réponse',
     leave: 'Terminer plus tard',
     draftNotSaved:
       'Votre progression n’a pas pu être enregistrée. Terminez avant de fermer l’application.',

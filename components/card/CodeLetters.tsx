@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { TestResult } from '../../shared/responses/accounts';
+import { CARD_COLORS } from '../../theme/cardColors';
+import AppText from '../AppText';
+import Card from '../Card';
+import { traitsOf } from './describeResult';
+
+export default function CodeLetters({ result }: { result: TestResult }) {
+  const { t } = useTranslation();
+  const { haze, ink } = CARD_COLORS[result.scentCode];
+  return (
+    <Card className="gap-5 p-4">
+      {traitsOf(result, t).map(({ letter, pole, meaning }) => (
+        <View key={letter} accessible className="flex-row items-center gap-4">
+          <View
+            className="h-14 w-14 items-center justify-center rounded-field"
+            style={{ backgroundColor: haze }}
+          >
+            <AppText variant="display" allowFontScaling={false} style={{ color: ink }}>
+              {letter}
+            </AppText>
+          </View>
+          <View className="flex-1">
+            <AppText variant="bodyStrong">{pole}</AppText>
+            <AppText variant="caption" tone="quiet">
+              {meaning}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import clsx from 'clsx';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { COLORS } from '../../theme/colors';
+import AppText from '../AppText';
+import Illustration from './Illustration';
+import type { Picture } from './pictures/drawing';
+
+interface OptionCardProps {
+  label: string;
+  hint: string;
+  picture: Picture;
+  chosen: boolean;
+  disabled: boolean;
+  onPress(): void;
+}
+
+export default function OptionCard({
+  label,
+  hint,
+  picture,
+  chosen,
+  disabled,
+  onPress,
+}: OptionCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(chosen ? 'taste.test.chosenOption' : 'taste.test.option', { label, hint })}
+      disabled={disabled}
+      onPress={onPress}
+      className={clsx(
+        'grow overflow-hidden rounded-card active:opacity-70',
+        chosen ? 'border-2 border-accent bg-tint' : 'border border-rule bg-card',
+      )}
+    >
+      <View className="min-h-28 grow">
+        <Illustration picture={picture} />
+      </View>
+      <View className="flex-row items-center gap-3 px-4 py-3">
+        <View className="flex-1">
+          <AppText variant="heading">{label}</AppText>
+          <AppText tone="quiet">{hint}</AppText>
+        </View>
+        {chosen && <CircleCheck size={22} color={COLORS.accent} />}
+      </View>
+    </Pressable>
+  );
+}

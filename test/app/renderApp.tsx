@@ -55,3 +55,8 @@ export const setConnected = isConnected =>
 
 export const storedText = async () =>
   JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+
+export async function openSettings() {
+  await press('Profile', 'tab');
+  await press('Settings');
+}

@@ -15,7 +15,10 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
-notifyManager.setNotifyFunction(notify => act(notify));
+// A query may answer between two steps of a test.
+notifyManager.setNotifyFunction(notify =>
+  global.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
+);
 
 // The cache's timers run for days, and its last save would land in the next test.
 const timers = [];

@@ -1,19 +1,18 @@
 import { once } from 'node:events';
-import { join } from 'node:path';
-import { importCatalogue } from '../../../server/src/catalogue/import-catalogue';
+import { trainedCurator } from '../../../server/src/recommendations/curator';
+import { failingCurator } from '../../server/curators';
 import { startApi } from '../../server/test-api';
+import { addStarterCatalogue } from '../../server/training';
 
-const STARTER_CATALOGUE = join(__dirname, '../../../dev/seed/starter-catalogue.csv');
+const CURATORS = { trained: trainedCurator, failing: failingCurator };
 
 // A process of its own, because Playwright's compiler drops the decorator metadata that Nest needs.
-async function serveUntilParentLeaves() {
+async function serveUntilParentLeaves(model) {
   const parentLeft = Promise.race([once(process, 'disconnect'), once(process, 'SIGINT')]);
-  const api = await startApi({
-    prepare: database => importCatalogue(database, STARTER_CATALOGUE, { starter: true }),
-  });
+  const api = await startApi({ prepare: addStarterCatalogue, curator: CURATORS[model] });
   process.send({ url: api.url, databaseUrl: api.env.DATABASE_URL }, () => {});
   await parentLeft;
   await api.stop();
 }
 
-void serveUntilParentLeaves();
+void serveUntilParentLeaves(process.argv[2]);

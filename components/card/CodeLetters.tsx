@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TestResult } from '../../shared/responses/accounts';
 import { CARD_COLORS } from '../../theme/cardColors';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 import Card from '../Card';
 import { traitsOf } from './describeResult';
 
@@ -17,15 +17,15 @@ export default function CodeLetters({ result }: { result: TestResult }) {
             className="h-14 w-14 items-center justify-center rounded-field"
             style={{ backgroundColor: haze }}
           >
-            <AppText variant="display" allowFontScaling={false} style={{ color: ink }}>
+            <StyledText variant="display" allowFontScaling={false} style={{ color: ink }}>
               {letter}
-            </AppText>
+            </StyledText>
           </View>
           <View className="flex-1">
-            <AppText variant="bodyStrong">{pole}</AppText>
-            <AppText variant="caption" tone="quiet">
+            <StyledText variant="bodyStrong">{pole}</StyledText>
+            <StyledText variant="caption" tone="quiet">
               {meaning}
-            </AppText>
+            </StyledText>
           </View>
         </View>
       ))}

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { COLORS } from '../../theme/colors';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 import Illustration from './Illustration';
 import type { Picture } from './pictures/drawing';
 
@@ -41,8 +41,8 @@ export default function OptionCard({
       </View>
       <View className="flex-row items-center gap-3 px-4 py-3">
         <View className="flex-1">
-          <AppText variant="heading">{label}</AppText>
-          <AppText tone="quiet">{hint}</AppText>
+          <StyledText variant="heading">{label}</StyledText>
+          <StyledText tone="quiet">{hint}</StyledText>
         </View>
         {chosen && <CircleCheck size={22} color={COLORS.accent} />}
       </View>

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QUESTION_COUNT } from '../../shared/limits';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 import IconButton from '../IconButton';
 
 export default function TestProgress({ number }: { number: number }) {
@@ -27,9 +27,9 @@ export default function TestProgress({ number }: { number: number }) {
           style={{ width: `${(100 * number) / QUESTION_COUNT}%` }}
         />
       </View>
-      <AppText variant="caption" tone="quiet" className="min-w-14 text-right">
+      <StyledText variant="caption" tone="quiet" className="min-w-14 text-right">
         {t('taste.test.progress', { number, total: QUESTION_COUNT })}
-      </AppText>
+      </StyledText>
       <IconButton
         icon={X}
         tone="quiet"

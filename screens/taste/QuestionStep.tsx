@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import AppText from '../../components/AppText';
+import StyledText from '../../components/StyledText';
 import OptionCard from '../../components/taste/OptionCard';
 import { QUESTIONS } from '../../components/taste/questions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -35,9 +35,9 @@ export default function QuestionStep({ index, chosen, locked, onAnswer }: Questi
     <Animated.View style={[styles.step, !reducedMotion && styles.arrival]}>
       <View role="group" className="grow gap-3.5">
         <View className="min-h-[76px] justify-center">
-          <AppText role="heading" variant="display">
+          <StyledText role="heading" variant="display">
             {prompt}
-          </AppText>
+          </StyledText>
         </View>
         {CHOICES.map(choice => (
           <OptionCard

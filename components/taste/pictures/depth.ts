@@ -1,3 +1,4 @@
+import type { Paint } from '../../../theme/paints';
 import { box, faded, fan, fill, group, land, line, mirrored, oval, place, scene } from './drawing';
 import { cloud, fir, gull, leaf, moon, sparkle } from './motifs';
 
@@ -174,7 +175,7 @@ export const cello = scene(
       line('cream', 0.6, 'M-2-58L-3 36M2-58L3 36'),
       line('cream', 2.5, 'M-6 21H6'),
     ),
-    [0, 2, 1.05, 32],
+    [-2, 6, 0.98, 40],
   ),
   line('sand', 2.5, 'M-66-20L64 36'),
   line('cream', 1, 'M-66-20l-1 5L56 38l2-4'),

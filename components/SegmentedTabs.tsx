@@ -5,7 +5,7 @@ import StyledText from './StyledText';
 interface SegmentedTabsProps<Option> {
   options: readonly Option[];
   value: Option;
-  onChange(option: Option): void;
+  onChange(option: NoInfer<Option>): void;
   labelOf(option: Option): string;
 }
 

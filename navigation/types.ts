@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PerfumeFilter } from '../shared/payloads/search';
+import type { Banner } from '../shared/responses/perfumes';
 
 export type TabParams = {
   Home: undefined;
@@ -13,7 +14,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Perfume: { perfumeId: string };
-  ReviewEditor: { perfumeId: string; reviewId?: string };
+  ReviewEditor: { perfumeId: string; perfumeName: string; reviewId?: string };
   ReviewThread: { reviewId: string };
   TasteTest: undefined;
   TestResult: undefined;
@@ -24,7 +25,7 @@ export type StackParams = {
   DeleteAccount: undefined;
   DeletionOutcome: undefined;
   Admin: undefined;
-  BannerEditor: { bannerId?: string };
+  BannerEditor: { banner?: Banner };
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<

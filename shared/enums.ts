@@ -40,6 +40,9 @@ export type Choice = (typeof CHOICES)[number];
 export const SHELVES = ['owned', 'wishlist', 'tried'] as const;
 export type Shelf = (typeof SHELVES)[number];
 
+export const WEAR_QUALITIES = ['longevity', 'sillage'] as const;
+export type WearQuality = (typeof WEAR_QUALITIES)[number];
+
 export const POST_TYPES = ['review', 'comment'] as const;
 export type PostType = (typeof POST_TYPES)[number];
 

@@ -1,1 +1,40 @@
-export const admin = {};
+export const admin = {
+  title: 'Admin',
+  sections: { open: 'Reports', hidden: 'Hidden', banners: 'Banners' },
+  reports: {
+    review: 'Review of {{perfume}}',
+    comment: 'Comment on {{perfume}}',
+    by: 'Reported by {{name}}',
+    hide: 'Hide',
+    keepHidden: 'Keep hidden',
+    restore: 'Restore',
+    keepVisible: 'Keep visible',
+    erasedReason: 'The reason was erased with the account.',
+    empty: {
+      open: {
+        title: 'All clear',
+        message: 'Reported reviews and comments will wait for you here.',
+      },
+      hidden: { title: 'Nothing is hidden', message: 'A hidden post can be restored from here.' },
+    },
+  },
+  banners: {
+    create: 'New banner',
+    edit: 'Edit banner',
+    editNamed: 'Edit {{title}}',
+    moveUp: 'Move {{title}} up',
+    moveDown: 'Move {{title}} down',
+    activate: 'Activate',
+    deactivate: 'Deactivate',
+    inactive: 'Inactive',
+    noneTitle: 'No banners yet',
+    noneMessage: 'A banner on Home opens Search with the filters that you choose.',
+    titleField: 'Title',
+    chooseImage: 'Choose image',
+    imageHint: 'A wide picture works best. It is cropped to fit.',
+    imageMissing: 'Choose an image for the banner.',
+    opens: 'Opens Search with',
+    searchText: 'Search text (optional)',
+    active: 'Show on Home',
+  },
+};

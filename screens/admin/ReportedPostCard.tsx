@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Byline from '../../components/reviews/Byline';
+import StyledText from '../../components/StyledText';
+import { useToast } from '../../contexts/ToastContext';
+import { useOnline } from '../../hooks/useOnline';
+import { type ModerationAction, useModeration } from '../../hooks/useReports';
+import type { ReportQueue } from '../../shared/enums';
+import type { ReportedPost } from '../../shared/responses/community';
+
+interface ReportedPostCardProps {
+  post: ReportedPost;
+  queue: ReportQueue;
+}
+
+export default function ReportedPostCard({ post, queue }: ReportedPostCardProps) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const isOnline = useOnline();
+  const { mutate, isPending, variables } = useModeration(post);
+  const isHidden = post.status === 'hidden';
+  const buttonFor = (action: ModerationAction) => ({
+    compact: true,
+    busy: isPending && variables === action,
+    disabled: !isOnline || isPending,
+    onPress: () => mutate(action, { onError: toast.showError }),
+    className: 'flex-1',
+  });
+
+  return (
+    <Card role="article" className="gap-3 p-4">
+      <StyledText variant="overline" tone="quiet" numberOfLines={2}>
+        {t(`admin.reports.${post.targetType}`, { perfume: post.perfumeName })}
+      </StyledText>
+      <Byline post={post} />
+      <StyledText>{post.text}</StyledText>
+      {post.reports.map(({ id, reporter, reason }) => (
+        <View key={id} className="rounded-field bg-blush px-4 py-3">
+          <StyledText variant="label" tone="danger">
+            {t('admin.reports.by', { name: reporter?.nickname ?? t('common.deletedUser') })}
+          </StyledText>
+          <StyledText variant="caption">{reason || t('admin.reports.erasedReason')}</StyledText>
+        </View>
+      ))}
+      <View className="flex-row gap-3">
+        <Button
+          {...buttonFor('restore')}
+          variant="secondary"
+          label={t(isHidden ? 'admin.reports.restore' : 'admin.reports.keepVisible')}
+        />
+        {queue === 'open' && (
+          <Button
+            {...buttonFor('hide')}
+            label={t(isHidden ? 'admin.reports.keepHidden' : 'admin.reports.hide')}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

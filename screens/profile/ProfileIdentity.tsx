@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Avatar from '../../components/Avatar';
+import StyledText from '../../components/StyledText';
+import Tag from '../../components/Tag';
+import type { Profile } from '../../shared/responses/community';
+
+export default function ProfileIdentity({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-4">
+      <Avatar member={profile} size={64} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <StyledText role="heading" variant="title" className="max-w-full">
+            {profile.nickname}
+          </StyledText>
+          {profile.scentCode && <Tag label={profile.scentCode} />}
+        </View>
+        <StyledText variant="caption" tone="quiet">
+          {t('community.profile.followers', { count: profile.followerCount })}
+          {' · '}
+          {t('community.profile.following', { count: profile.followingCount })}
+        </StyledText>
+      </View>
+    </View>
+  );
+}

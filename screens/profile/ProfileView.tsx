@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ScentCard from '../../components/card/ScentCard';
+import PagedList from '../../components/PagedList';
+import PerfumeRow from '../../components/perfume/PerfumeRow';
+import QueryView from '../../components/QueryView';
+import ReviewCard from '../../components/reviews/ReviewCard';
+import SegmentedTabs from '../../components/SegmentedTabs';
+import {
+  PROFILE_LISTS,
+  type ProfileList,
+  useProfile,
+  useProfileList,
+} from '../../hooks/useProfile';
+import { useViewer } from '../../hooks/useViewer';
+import type { Profile } from '../../shared/responses/community';
+import { formatNumber } from '../../utils/format';
+import EmptyList from './EmptyList';
+import FollowButton from './FollowButton';
+import OwnTasteLinks from './OwnTasteLinks';
+import ProfileIdentity from './ProfileIdentity';
+
+export default function ProfileView({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const isOwn = useViewer().userId === userId;
+  const [list, setList] = useState<ProfileList>('owned');
+  const query = useProfile(userId);
+  const entries = useProfileList(userId, list);
+
+  const tabLabel = ({ reviewCount, shelfCounts }: Profile, tab: ProfileList) =>
+    tab === 'reviews'
+      ? `${formatNumber(reviewCount)}\n${t('community.profile.reviews')}`
+      : `${formatNumber(shelfCounts[tab])}\n${t(`common.shelves.${tab}`)}`;
+
+  return (
+    <QueryView query={query}>
+      {profile => (
+        <PagedList
+          query={entries}
+          keyOf={entry => entry.perfumeId}
+          renderItem={({ item }) =>
+            'shelf' in item ? (
+              <PerfumeRow perfume={item.perfume} />
+            ) : (
+              <ReviewCard withPerfume review={item} />
+            )
+          }
+          empty={<EmptyList list={list} isOwn={isOwn} />}
+          header={
+            <View className="gap-4 pb-3">
+              <ProfileIdentity profile={profile} />
+              {isOwn ? (
+                <OwnTasteLinks hasCode={profile.scentCode !== null} />
+              ) : (
+                <FollowButton profile={profile} />
+              )}
+              {profile.scentCode && <ScentCard result={profile} />}
+              <SegmentedTabs
+                options={PROFILE_LISTS}
+                value={list}
+                onChange={setList}
+                labelOf={tab => tabLabel(profile, tab)}
+              />
+            </View>
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,72 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput } from 'react-native';
+import PagedList from '../../components/PagedList';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import StyledText from '../../components/StyledText';
+import { useToast } from '../../contexts/ToastContext';
+import { useComments } from '../../hooks/useComments';
+import { useReview } from '../../hooks/useReviews';
+import type { StackScreenProps } from '../../navigation/types';
+import type { Comment } from '../../shared/responses/community';
+import CommentCard from './CommentCard';
+import CommentComposer from './CommentComposer';
+import ThreadReview from './ThreadReview';
+
+export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewThread'>) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { reviewId } = route.params;
+  const review = useReview(reviewId);
+  const comments = useComments(reviewId);
+  const input = useRef<TextInput>(null);
+  const [replyingTo, setReplyingTo] = useState<Comment | null>(null);
+
+  function startReply(comment: Comment) {
+    setReplyingTo(comment);
+    input.current?.focus();
+  }
+
+  function finishComment() {
+    setReplyingTo(null);
+    Keyboard.dismiss();
+    toast.show(t('community.comment.sent'));
+  }
+
+  return (
+    <Screen
+      title={t('community.review.title')}
+      scroll={false}
+      footer={
+        review.data && (
+          <CommentComposer
+            ref={input}
+            reviewId={reviewId}
+            replyingTo={replyingTo}
+            onCancelReply={() => setReplyingTo(null)}
+            onSent={finishComment}
+          />
+        )
+      }
+    >
+      <QueryView query={review}>
+        {shown => (
+          <PagedList
+            query={comments}
+            keyOf={comment => comment.id}
+            renderItem={({ item }) => <CommentCard comment={item} onReply={startReply} />}
+            empty={<StyledText tone="quiet">{t('community.comment.none')}</StyledText>}
+            header={
+              <>
+                <ThreadReview review={shown} />
+                <SectionHeader title={t('community.comment.heading')} className="pb-3 pt-5" />
+              </>
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

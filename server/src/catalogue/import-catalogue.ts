@@ -1,6 +1,7 @@
 import { dirname } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../database/database';
+import { dropImagesIfUnused } from '../images/drop-unused-images';
 import { noteSpellings } from './facts';
 import { groupBy } from './group-by';
 import { type ListedPerfume, mergedFacts } from './merging/listings';
@@ -13,7 +14,7 @@ import {
   type Remark,
 } from './reading/read-catalogue';
 import { type ProgressListener, storeCatalogue } from './storing/store-catalogue';
-import { dropImagesIfUnused, storeImages } from './storing/store-images';
+import { storeImages } from './storing/store-images';
 
 interface ImportOptions extends ReadOptions {
   /** Marks the file as starter data, which any other import replaces. */

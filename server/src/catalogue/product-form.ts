@@ -1,6 +1,6 @@
 import type { Concentration } from '../../../shared/enums';
 import type { Perfume } from '../../../shared/responses/perfumes';
-import { foldWords } from './fold';
+import { fold, foldWords } from './fold';
 
 type ProductForm = Pick<Perfume, 'concentration' | 'productType'>;
 
@@ -34,6 +34,13 @@ export function isSideProduct(productType: string | null): boolean {
 
 export function formInName(name: string): string | undefined {
   return (SIDE_PRODUCT_IN_NAME.exec(name) ?? CONCENTRATION_IN_NAME.exec(name))?.[1];
+}
+
+/** "Libre" as "Eau de Parfum Intense" is another perfume than Libre, known as Libre Intense. */
+export function withEdition(name: string, form = ''): string {
+  const edition = /^Eau de (?:Parfum|Toilette|Cologne) (.+)/i.exec(form)?.[1];
+  const isMissing = edition && !isSideProduct(form) && !fold(name).endsWith(fold(edition));
+  return isMissing ? `${name} ${edition}` : name;
 }
 
 export function productFormOf(form: string | null = null): ProductForm {

@@ -1,6 +1,6 @@
 import type { Facts } from '../facts';
 import { fold, foldWords } from '../fold';
-import { CONCENTRATION_IN_NAME, isSideProduct, productFormOf } from '../product-form';
+import { CONCENTRATION_IN_NAME, isSideProduct, productFormOf, withEdition } from '../product-form';
 import { remembering } from '../remembering';
 
 /** Houses that the public files call by different names, folded. */
@@ -39,7 +39,7 @@ function formKey(form: string | undefined): string | undefined {
 
 /** Brand and name, without the brand, year or concentration that some sources repeat in a name. */
 export function nameKey({ brand, name, year, form }: Facts): string {
-  const words = name
+  const words = withEdition(name, form)
     .replace(/ \(?(\d{4})\)?$/, (ending, stated) => (Number(stated) === year ? '' : ending))
     .replace(CONCENTRATION_IN_NAME, (ending, stated) =>
       formKey(stated) === formKey(form) ? '' : ending,

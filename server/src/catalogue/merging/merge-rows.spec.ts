@@ -28,6 +28,7 @@ describe('rows are one perfume', () => {
     [{ name: "L'Été Cœur" }, { name: 'L Ete Coeur' }],
     [{ brand: 'Mugler' }, { brand: 'Thierry Mugler' }],
     [{ year: 2011, form: 'EDT' }, {}],
+    [{ name: 'Vesper Intense' }, { form: 'Eau de Parfum Intense' }],
     [{ year: 2011 }, { name: 'Aster Vesper 2011', year: 2011 }],
     [{ form: 'EDP' }, { name: 'Vesper Eau de Parfum', form: 'Eau de Parfum' }],
   ])('for %j and %j', (one, other) => {
@@ -64,6 +65,7 @@ describe('rows stay apart', () => {
   it.each([
     [{ year: 2011 }, { year: 2012 }],
     [{ form: 'EDT' }, { form: 'EDP' }],
+    [{ form: 'EDP' }, { form: 'Eau de Parfum Intense' }],
     [{ form: 'Hair Mist' }, {}],
     [{ form: 'Hair Mist' }, { form: 'Body Spray' }],
     [{ brand: 'Birch' }, {}],

@@ -66,9 +66,9 @@ export function mergeRows(catalogue: ListedPerfume[], source: Source, rows: Cata
     // Vague rows go last, so that they meet every edition they could be.
     for (const row of newRows.sort((one, other) => detail(other) - detail(one))) {
       const matches = matchesOf(row, { source, newRows, namesakes });
-      const perfume: ListedPerfume =
-        matches.length === 1 ? matches[0] : { id: randomUUID(), listings: [] };
+      let [perfume] = matches;
       if (matches.length !== 1) {
+        perfume = { id: randomUUID(), listings: [] };
         namesakes.push(perfume);
       }
       if (matches.length > 1) {

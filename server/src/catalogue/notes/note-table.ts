@@ -99,7 +99,7 @@ export const NOTE_TABLE: Record<NoteFamily, string> = {
     Cherry; Chestnut: marron glacé; Hazelnut; Nuts: nutty, walnut, macadamia, pecan; Pistachio; Sesame
     Chocolate: milk chocolate; Cocoa: cacao, cocoa butter; Praline
     Coconut: coconut milk; Coffee: espresso, mocha, cappuccino, cappucino, arabica coffee
-    Cognac: brandy; Liqueur: liquor; Rum; Whisky: whiskey; Wine; Cola
+    Cognac: brandy; Liqueur: liquor; Rum; Whisky: whiskey; Wine: port wine; Cola
     Cotton candy: candy floss, maltol, ethyl maltol; Sugar: cane sugar, sugar cane, sugar powder, rock sugar
     Date; Dried fruit: candied fruit, raisin, prune; Fig; Mango; Papaya; Persimmon; Tamarind
     Fruity notes: fruity, fruit; Gourmand notes: gourmand, sweet note; Tropical fruit: exotic fruit
@@ -117,14 +117,14 @@ export const NOTE_TABLE: Record<NoteFamily, string> = {
     Blackcurrant leaf: currant leaf, blackcurrant bud, currant bud, currant leaf and bud
     Fern: fougère; Fig leaf: fig tree, fig wood, fig milk; Grass: sweetgrass; Hay; Ivy; Myrtle
     Green notes: green, leaf, leaf green, foliage, stem, sap, plant juice, birch leaf, palm leaf, banana leaf
-    Fruit leaves: pineapple leaf, raspberry leaf, strawberry leaf, pear leaf, blackberry leaf, grape leaf
+    Fruit leaves: pineapple leaf, raspberry leaf, strawberry leaf, pear leaf, apple leaf, blackberry leaf, grape leaf
     Herbs: herbal, herbaceous, aromatic, hyssop, parsley, dill; Marjoram: oregano
     Juniper: juniper berry; Mastic: lentisque, mastic or lentisque; Maté: maté tea, yerba maté
     Rhubarb: rhuburb, rhubarb leaf; Rosemary; Sage; Clary sage; Shiso: shiso leaf; Tarragon; Thyme
     Tea: tea leaf, earl grey tea, oolong tea, darjeeling tea, lapsang souchong tea, jasmine tea
     Green tea: matcha, matcha tea; Tea tree; Tomato leaf: tomato; Rose leaf; Violet leaf`,
   leather: `
-    Leather: leathery, safraleine; Suede; Castoreum; Ink
+    Leather: leathery, safraleine; Suede; Castoreum; Ink; Rubber
     Birch tar: tar, cade, cade juniper; Smoke: smoky, wood smoke, charred wood, gunpowder
     Tobacco: tobacco leaf, pipe tobacco`,
   musk: `

@@ -1,7 +1,7 @@
 import type { Facts } from '../facts';
 import { fold } from '../fold';
 import { groupBy } from '../group-by';
-import { isSideProduct } from '../product-form';
+import { isSideProduct, withEdition } from '../product-form';
 import { type CellReader, type Layout, RowError } from './layout';
 import { PLANTED_NOTES } from './planted-notes';
 
@@ -47,18 +47,12 @@ function withNumber(number: string, rest: string, url: string): string {
   return isJoined ? number + rest : `${number} ${rest}`;
 }
 
-/** "Libre" as "Eau de Parfum Intense" is another perfume than Libre, and is known as Libre Intense. */
-function editionOf(concentration: string): string {
-  const edition = /^Eau de (?:Parfum|Toilette|Cologne) (.+)/i.exec(concentration)?.[1];
-  return edition && !isSideProduct(concentration) ? edition : '';
-}
-
 function nameOf(cell: CellReader): string {
   if (/^#?NAME\?$/.test(cell('Name'))) {
     throw new RowError('the source lost the name');
   }
   const name = withNumber(cell('Number'), withoutBrandSuffix(cell), cell('URL')).trim();
-  return `${name} ${editionOf(cell('Concentration'))}`.trim();
+  return withEdition(name, cell('Concentration'));
 }
 
 /**

@@ -60,11 +60,3 @@ export async function storeImages(
   }
   return { rows, warnings };
 }
-
-export async function dropImagesIfUnused(tx: Queries, imageIds: string[]): Promise<void> {
-  await tx.rows(
-    `DELETE FROM images
-     WHERE id = ANY ($1) AND NOT EXISTS (SELECT FROM perfumes WHERE image_id = images.id)`,
-    [imageIds],
-  );
-}

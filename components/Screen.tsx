@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -27,14 +27,17 @@ export default function Screen({
   const { top, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const refreshControl = usePullToRefresh(onRefresh);
+  // iOS brings a focused field into view only if the scroll view makes room by itself.
+  const scrollsToField = Platform.OS === 'ios' && scroll && !footer;
   return (
     // Android draws edge to edge, so there too the window does not shrink for the keyboard.
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+    <KeyboardAvoidingView behavior="padding" enabled={!scrollsToField} className="flex-1 bg-page">
       <View className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <OfflineBanner />
         {header ?? <ScreenHeader {...headerProps} />}
         {scroll ? (
           <ScrollView
+            automaticallyAdjustKeyboardInsets={scrollsToField}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerClassName="grow"

@@ -27,8 +27,12 @@ export const deletion = {
   notDeleted: {
     title: 'Nothing was deleted',
     message: 'Your request didn’t go through. You can try again, or keep your account.',
-    signedOut: 'Your request didn’t go through, and you’ve been signed out. Sign in to try again.',
     keep: 'Keep my account',
+  },
+  signedOut: {
+    title: 'You had been signed out',
+    message:
+      'So this request deleted nothing. Unless you’ve already deleted your account elsewhere, sign in and try again.',
   },
   receipt: {
     pending: {

@@ -9,6 +9,8 @@ export const settings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your data leaves this phone, with any unfinished test. Your account stays as it is.',
+    confirm: 'Yes, sign out',
+    message:
+      'Your data is removed from this phone, with any unfinished test. You keep your account.',
   },
 };

@@ -11,7 +11,7 @@ export const auth: typeof english = {
     submit: 'Recevoir un code',
   },
   code: {
-    title: 'Consultez vos e-mails',
+    title: 'Consultez votre messagerie',
     intro: 'Nous avons envoyé un code à {{email}}. Il est valable {{minutes}} minutes.',
     label: 'Code à six chiffres',
     resend: 'Renvoyer un code',

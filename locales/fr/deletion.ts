@@ -11,14 +11,14 @@ export const deletion: typeof english = {
   postsLater:
     '{{reviews}} et {{comments}}. D’ici là, ils sont signés «\u00A0$t(common.deletedUser)\u00A0».',
   learned: 'Ce que nos recommandations ont appris de vos goûts.',
-  shelved_one: '{{count, number}} parfum en collection',
-  shelved_other: '{{count, number}} parfums en collection',
-  follows_one: '{{count, number}} abonnement',
-  follows_other: '{{count, number}} abonnements',
-  reviews_one: '{{count, number}} avis',
-  reviews_other: '{{count, number}} avis',
-  comments_one: '{{count, number}} commentaire',
-  comments_other: '{{count, number}} commentaires',
+  shelved_one: '{{count, number}}\u00A0parfum en collection',
+  shelved_other: '{{count, number}}\u00A0parfums en collection',
+  follows_one: '{{count, number}}\u00A0abonnement',
+  follows_other: '{{count, number}}\u00A0abonnements',
+  reviews_one: '{{count, number}}\u00A0avis',
+  reviews_other: '{{count, number}}\u00A0avis',
+  comments_one: '{{count, number}}\u00A0commentaire',
+  comments_other: '{{count, number}}\u00A0commentaires',
   erasePostsNow: 'Effacer aussi mes publications maintenant',
   download: 'Télécharger mes données',
   typeToConfirm: 'Saisissez <word/> pour confirmer',
@@ -31,9 +31,12 @@ export const deletion: typeof english = {
   notDeleted: {
     title: 'Rien n’a été supprimé',
     message: 'Votre demande n’a pas abouti. Vous pouvez réessayer ou garder votre compte.',
-    signedOut:
-      'Votre demande n’a pas abouti et votre session a pris fin. Reconnectez-vous pour réessayer.',
     keep: 'Garder mon compte',
+  },
+  signedOut: {
+    title: 'Votre session avait pris fin',
+    message:
+      'Cette demande n’a donc rien supprimé. Si vous n’avez pas déjà supprimé votre compte ailleurs, reconnectez-vous pour réessayer.',
   },
   receipt: {
     pending: {

@@ -10,6 +10,7 @@ export const settings: typeof english = {
   guest: 'Connectez-vous pour choisir un pseudo et une photo.',
   signOut: {
     action: 'Se déconnecter',
+    confirm: 'Oui, me déconnecter',
     title: 'Se déconnecter\u00A0?',
     message:
       'Vos données seront retirées de ce téléphone, y compris un test inachevé. Votre compte reste intact.',

@@ -14,6 +14,8 @@ export default function NothingDeleted({ request }: { request: DeletionRequest }
   const isOnline = useOnline();
   const deletion = useDeleteAccount();
   const close = useCloseDeletion();
+  // Another device may have deleted the account first, under a key of its own.
+  const outcome = isSignedIn ? 'notDeleted' : 'signedOut';
 
   const choices = (
     <>
@@ -36,8 +38,8 @@ export default function NothingDeleted({ request }: { request: DeletionRequest }
   return (
     <OutcomeLayout
       icon={CircleAlert}
-      title={t('deletion.notDeleted.title')}
-      message={t(isSignedIn ? 'deletion.notDeleted.message' : 'deletion.notDeleted.signedOut')}
+      title={t(`deletion.${outcome}.title`)}
+      message={t(`deletion.${outcome}.message`)}
       actions={isSignedIn ? choices : <Button label={t('common.close')} onPress={close} />}
     />
   );

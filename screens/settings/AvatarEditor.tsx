@@ -1,4 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import StyledText from '../../components/StyledText';
@@ -29,7 +28,7 @@ export default function AvatarEditor({ account }: { account: Account }) {
         <Button
           compact
           variant="tinted"
-          icon={Camera}
+
           label={t('settings.changePhoto')}
           busy={save.isPending}
           disabled={!isOnline}

@@ -20,7 +20,7 @@ export default function SignOutRow() {
         visible={asking || signOut.isPending}
         title={t('settings.signOut.title')}
         message={t('settings.signOut.message')}
-        confirmLabel={t('settings.signOut.action')}
+        confirmLabel={t('settings.signOut.confirm')}
         busy={signOut.isPending}
         onConfirm={signOut.mutate}
         onCancel={() => setAsking(false)}

@@ -39,10 +39,11 @@ function appOn(page, api) {
   const address = `${process.env.PAGE_URL}?apiPort=${new URL(api.url).port}`;
   const button = name => page.getByRole('button', { name, exact: true });
   const field = name => page.getByRole('textbox', { name, exact: true });
+  const tab = name => page.getByRole('tab', { name, exact: true });
   return {
     button,
     field,
-    tab: name => page.getByRole('tab', { name, exact: true }),
+    tab,
     /** Leaves out the screens underneath, which stay in the page. */
     text: text => page.getByText(text).filter({ visible: true }),
 
@@ -62,6 +63,11 @@ function appOn(page, api) {
         }, JSON.stringify(member.tokens));
       }
       await page.goto(address);
+    },
+
+    async openSettings() {
+      await tab('Profile').click();
+      await button('Settings').click();
     },
 
     /** Fills in the Sign in screen, which must be showing. A new member also needs a nickname. */

@@ -1,0 +1,78 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { anAccount } from '../../test/app/members';
+import { fill, openSettings, press, renderApp, storedText } from '../../test/app/renderApp';
+import { lostConnection, refusal } from '../../test/app/scriptedApi';
+
+const account = anAccount();
+
+async function inSettings(options) {
+  const app = await renderApp({ account, ...options });
+  await openSettings();
+  return app;
+}
+
+test('a changed nickname is not left behind without a question', async () => {
+  await inSettings();
+  await fill('Nickname', 'iris');
+
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('iris');
+
+  await press('Back');
+  await press('Discard');
+  expect(screen.queryByLabelText('Nickname')).toBeNull();
+});
+
+test('refused photo access uploads nothing and says why', async () => {
+  const { api, device } = await inSettings();
+  device.pickPhoto.mockResolvedValue({ outcome: 'refused' });
+
+  await press('Change photo');
+
+  expect(await screen.findByText(/no access to your photos/)).toBeVisible();
+  expect(api.requestsTo('POST /me/avatar')).toEqual([]);
+});
+
+test('a failed upload says why', async () => {
+  await inSettings({ answers: { 'POST /me/avatar': refusal('invalid_image') } });
+
+  await press('Change photo');
+
+  expect(await screen.findByText('That picture can’t be used. Try another.')).toBeVisible();
+});
+
+test('a guest’s choice of language holds after a restart', async () => {
+  const { relaunch } = await inSettings({ account: undefined });
+
+  await act(async () => fireEvent(screen.getByLabelText('Language'), 'valueChange', 'fr'));
+  expect(await screen.findByText('Réglages')).toBeVisible();
+
+  await relaunch();
+  expect(screen.getByRole('tab', { name: 'Accueil' })).toBeVisible();
+});
+
+test.each([
+  ['member', 0],
+  ['moderator', 1],
+])('a %s has %i ways into Admin', async (role, count) => {
+  await inSettings({ account: { ...account, role } });
+
+  expect(screen.queryAllByRole('button', { name: 'Admin' })).toHaveLength(count);
+});
+
+test.each([
+  ['answers', null],
+  ['cannot be reached', lostConnection],
+])('signing out clears the device when the server %s', async (_case, answer) => {
+  const { api, device } = await inSettings({ answers: { 'POST /auth/signout': answer } });
+  await waitFor(async () => expect(await storedText()).toContain(account.id));
+
+  await press('Sign out');
+  await press('Yes, sign out');
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  expect(api.requestsTo('POST /auth/signout')).toHaveLength(1);
+  expect(device.keychain).toBeNull();
+  expect(await storedText()).not.toContain(account.id);
+});

@@ -6,15 +6,16 @@ import {
 } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
-import { json } from 'express';
+import { json, urlencoded } from 'express';
 import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { CollectionModule } from './collection/collection.module';
 import { limitPerAddress } from './common/address-limit';
-import { ErrorFilter } from './common/error.filter';
 import { PayloadPipe } from './common/payload.pipe';
 import { CoreModule, type ServerOptions } from './core.module';
 import { DeletionModule } from './deletion/deletion.module';
+import { PageErrorFilter } from './deletion/web/page-error.filter';
+import { PAGE_PATHS } from './deletion/web/page-paths';
 import { HealthController } from './health/health.controller';
 import { PerfumesModule } from './perfumes/perfumes.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
@@ -30,8 +31,12 @@ import { TasteTestModule } from './taste-test/taste-test.module';
 import { SimilarUsersModule } from './similar-users/similar-users.module';
 
 const MAX_JSON_SIZE = '128kb';
+const MAX_FORM_SIZE = '4kb';
 /** Routes that send or try a mailed code share this part of an address's allowance. */
-const CODE_ROUTES = { paths: ['auth/code', 'auth/signin'], share: 1 / 20 };
+const CODE_ROUTES = {
+  paths: ['auth/code', 'auth/signin', PAGE_PATHS.code, PAGE_PATHS.confirm],
+  share: 1 / 20,
+};
 
 @Module({
   imports: [
@@ -55,7 +60,7 @@ const CODE_ROUTES = { paths: ['auth/code', 'auth/signin'], share: 1 / 20 };
   controllers: [HealthController],
   providers: [
     { provide: APP_PIPE, useClass: PayloadPipe },
-    { provide: APP_FILTER, useClass: ErrorFilter },
+    { provide: APP_FILTER, useClass: PageErrorFilter },
   ],
 })
 export class AppModule implements NestModule {
@@ -67,6 +72,8 @@ export class AppModule implements NestModule {
 
   configure(consumer: MiddlewareConsumer): void {
     const { rateLimitPerMinute } = this.settings;
+    // Before the limits, so that a form that they refuse comes back with what was typed.
+    consumer.apply(urlencoded({ limit: MAX_FORM_SIZE })).forRoutes(PAGE_PATHS.start);
     consumer
       .apply(limitPerAddress(rateLimitPerMinute * CODE_ROUTES.share))
       .forRoutes(...CODE_ROUTES.paths);

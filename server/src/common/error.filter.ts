@@ -48,7 +48,11 @@ export class ErrorFilter implements ExceptionFilter<Error> {
     if (details.retryAfterSeconds) {
       response.set('Retry-After', String(details.retryAfterSeconds));
     }
-    response.status(ERROR_STATUS[code]).json({ code, message, ...details } satisfies ErrorBody);
+    this.send(response.status(ERROR_STATUS[code]), { code, message, ...details });
+  }
+
+  protected send(response: Response, body: ErrorBody): void {
+    response.json(body);
   }
 
   private explain(error: Error, request: Request): ApiError {

@@ -3,9 +3,11 @@ import type { Request } from 'express';
 import { createInstance } from 'i18next';
 import { type Language, LANGUAGES } from '../../../shared/enums';
 
+const known = (name: unknown) => LANGUAGES.find(language => language === name);
+
+/** `?lang=` lets a link on a web page overrule the browser's choice. */
 export function languageOf(request: Request): Language {
-  const best = request.acceptsLanguages(...LANGUAGES);
-  return LANGUAGES.find(language => language === best) ?? 'en';
+  return known(request.query.lang) ?? known(request.acceptsLanguages(...LANGUAGES)) ?? 'en';
 }
 
 export const RequestLanguage = createParamDecorator((_data, context) =>

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
 import { ConfirmationMail } from './confirmation-mail';
 import { DeletionController } from './deletion.controller';
 import { DeletionService } from './deletion.service';
@@ -7,9 +8,11 @@ import { Ledger } from './ledger/ledger';
 import { MemberDataService } from './member-data.service';
 import { PurgeService } from './purge.service';
 import { ReplayService } from './replay.service';
+import { PagesController } from './web/pages.controller';
 
 @Module({
-  controllers: [DeletionController],
+  imports: [AuthModule],
+  controllers: [DeletionController, PagesController],
   providers: [
     ConfirmationMail,
     DeletionService,

@@ -5,5 +5,5 @@ export const PAGE_PATHS = {
   code: `${START}/code`,
   confirm: `${START}/confirm`,
   receipt: (receiptKey: string) => `${START}/receipt/${receiptKey}`,
-  font: (file: string) => `${START}/fonts/${file}`,
+  asset: (file: string) => `${START}/assets/${file}`,
 };

@@ -1,3 +1,89 @@
 import type { discovery as english } from '../en/discovery';
 
-export const discovery: typeof english = {};
+export const discovery: typeof english = {
+  ad: 'Publicité',
+  banners: {
+    explore: 'Découvrir la sélection',
+    next: 'Bannière suivante',
+    position: '{{title}}, bannière {{number}} sur {{total}}',
+  },
+  home: {
+    trending: 'Tendances de la semaine',
+    allPicks: 'Toute la sélection pour {{code}}',
+    none: 'Rien à afficher pour le moment. Revenez bientôt.',
+  },
+  invitation: {
+    title: 'Trouvez votre parfum signature',
+    message: 'Seize choix rapides révèlent votre code olfactif et douze parfums faits pour vous.',
+    action: 'Faire le test',
+  },
+  picks: {
+    subtitle: 'Choisis pour {{identity}}',
+    guestTitle: 'Douze parfums choisis pour vous',
+    guestMessage:
+      'Connectez-vous et faites le test pour les découvrir et savoir pourquoi ils vous vont.',
+    refresh: 'Actualiser',
+    upToDate: 'Votre sélection est à jour.',
+    dismiss: 'Pas pour moi',
+    dismissed: 'Nous ne vous proposerons plus {{name}}.',
+    noneTitle: 'Aucune suggestion',
+    noneMessage: 'Nous n’avons rien de nouveau à proposer. En attendant, explorez le catalogue.',
+  },
+  search: {
+    field: 'Rechercher un parfum',
+    placeholder: 'Parfum ou marque',
+    clearText: 'Effacer le texte',
+    noneTitle: 'Aucun parfum ne correspond',
+    noneMessage:
+      'Vérifiez l’orthographe, retirez des filtres ou incluez les parfums qui ne sont plus produits.',
+    clear: 'Effacer les filtres',
+  },
+  filters: {
+    brandIds: {
+      name: 'Marque',
+      hint: 'De l’une des marques choisies.',
+      find: 'Rechercher une marque',
+    },
+    notes: { name: 'Notes', hint: 'Avec toutes les notes choisies.', find: 'Rechercher une note' },
+    moods: { name: 'Humeur', hint: 'Dans l’une des humeurs choisies.' },
+    genderLean: {
+      name: 'Genre',
+      hint: 'Une simple tendance\u00A0: chacun porte ce qui lui plaît.',
+    },
+    discontinued: 'Inclure les parfums arrêtés',
+    noneTitle: 'Rien sous ce nom',
+    noneMessage: 'Vérifiez l’orthographe ou tapez moins de lettres.',
+  },
+  perfume: {
+    title: 'Parfum',
+    discontinued: 'Arrêté',
+    shelves: { owned: 'Possédé', wishlist: 'Envie', tried: 'Essayé' },
+    reviewCount_one: '{{total}} avis',
+    reviewCount_other: '{{total}} avis',
+    unrated: 'Pas encore noté',
+    notes: 'Notes',
+    topNotes: 'Tête',
+    heartNotes: 'Cœur',
+    baseNotes: 'Fond',
+    noNotes: 'Les notes de ce parfum ne sont pas encore renseignées.',
+    accords: 'Accords',
+    moods: 'Humeurs',
+    similar: 'Parfums similaires',
+    noSimilar: 'Nous en savons trop peu sur ce parfum pour le comparer.',
+    reviews: 'Avis',
+    noReviews: 'Aucun avis pour le moment. Si vous l’avez porté, écrivez le premier.',
+  },
+  accords: {
+    animalic: 'Animal',
+    aquatic: 'Aquatique',
+    aromatic: 'Aromatique',
+    creamy: 'Crémeux',
+    earthy: 'Terreux',
+    fruity: 'Fruité',
+    powdery: 'Poudré',
+    resinous: 'Résineux',
+    smoky: 'Fumé',
+    sweet: 'Sucré',
+    synthetic: 'Synthétique',
+  },
+};

@@ -1,0 +1,38 @@
+import clsx from 'clsx';
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+import type { Perfume } from '../../shared/responses/perfumes';
+import { COLORS, FAMILY_COLORS } from '../../theme/colors';
+import Bottle from './Bottle';
+
+interface PerfumePictureProps {
+  perfume: Perfume;
+  /** Its size and corners. */
+  className: string;
+}
+
+/** The perfume's image or, if it has none that loads, a bottle in the colours of its families. */
+export default function PerfumePicture({ perfume, className }: PerfumePictureProps) {
+  const [failed, setFailed] = useState(false);
+  const [main = COLORS.control, second = main] = perfume.families.map(name => FAMILY_COLORS[name]);
+  return (
+    <View
+      aria-hidden
+      className={clsx('overflow-hidden', className)}
+      style={{ backgroundColor: `${main}24` }}
+    >
+      <View className="absolute inset-0">
+        {perfume.imageUrl && !failed ? (
+          <Image
+            source={{ uri: perfume.imageUrl }}
+            resizeMode="contain"
+            onError={() => setFailed(true)}
+            className="flex-1"
+          />
+        ) : (
+          <Bottle seed={perfume.id} colors={[main, second]} />
+        )}
+      </View>
+    </View>
+  );
+}

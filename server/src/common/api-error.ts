@@ -11,6 +11,7 @@ export class ApiError extends Error {
 }
 
 export const signInRequired = () => new ApiError('unauthorized', 'Sign in to continue.');
+export const testRequired = () => new ApiError('test_required', 'Take the taste test first.');
 
 export function orNotFound<Found>(found: Found | null | undefined | false, what: string): Found {
   if (!found) {

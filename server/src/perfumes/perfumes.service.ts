@@ -6,7 +6,8 @@ import { Database } from '../database/database';
 import { recordInteraction } from '../interactions/record-interaction';
 import { PERFUME_COLUMN, PerfumeReader, type PerfumeRow } from './perfume-reader';
 
-type DetailRow = PerfumeRow & Pick<PerfumeDetail, 'shelf' | 'ownReviewId'>;
+type DetailRow = PerfumeRow &
+  Pick<PerfumeDetail, 'shelf' | 'ownReviewId'> & { viewedToday: boolean };
 
 @Injectable()
 export class PerfumesService {
@@ -17,18 +18,22 @@ export class PerfumesService {
   ) {}
 
   async view(perfumeId: string, memberId: string | null): Promise<PerfumeDetail> {
+    const at = this.clock.now();
     const found = await this.database.first<DetailRow>(
       `SELECT ${PERFUME_COLUMN},
          (SELECT shelf FROM collection_items WHERE user_id = $2 AND perfume_id = $1),
-         (SELECT id FROM reviews WHERE user_id = $2 AND perfume_id = $1) AS "ownReviewId"
+         (SELECT id FROM reviews WHERE user_id = $2 AND perfume_id = $1) AS "ownReviewId",
+         EXISTS (
+           SELECT FROM interactions WHERE (user_id, kind, perfume_id, day) = ($2, 'view', $1, $3)
+         ) AS "viewedToday"
        FROM perfumes p JOIN brands b ON b.id = p.brand_id
        WHERE p.id = $1`,
-      [perfumeId, memberId],
+      [perfumeId, memberId, at.toISOString()],
     );
     const row = orNotFound(found, 'perfume');
-    if (memberId) {
+    if (memberId && !row.viewedToday) {
       await this.database.asMember(memberId, tx =>
-        recordInteraction(tx, { memberId, perfumeId, kind: 'view', at: this.clock.now() }),
+        recordInteraction(tx, { memberId, perfumeId, kind: 'view', at }),
       );
     }
     return { ...this.reader.fromRow(row), shelf: row.shelf, ownReviewId: row.ownReviewId };

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Language, SHELVES } from '../../../shared/enums';
 import { RECOMMENDATION_COUNT } from '../../../shared/limits';
 import type { RecommendationSet } from '../../../shared/responses/perfumes';
-import { ApiError } from '../common/api-error';
+import { testRequired } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { PerfumeReader } from '../perfumes/perfume-reader';
@@ -40,7 +40,7 @@ export class RecommendationsService {
     for (let attempt = 1; ; attempt++) {
       const basis = await readBasis(this.database, memberId, now);
       if (!basis.scores) {
-        throw new ApiError('test_required', 'Take the taste test first.');
+        throw testRequired();
       }
       const { picks, placesToSave } = await this.choose(basis);
       const isSettled =

@@ -7,17 +7,17 @@ import { Reusable } from '../common/reusable';
 import { Database } from '../database/database';
 import { PerfumeReader } from '../perfumes/perfume-reader';
 import { indexCatalogue } from './index-catalogue';
-import type { Condition, TermIndex } from './term-index';
-import { conditionsOfFilter, conditionsOfIds, conditionsOfText } from './terms';
+import type { Criteria, SearchIndex } from './search-index';
+import { byFilter, byIds, byText } from './terms';
 
-function findPage<Item>(index: TermIndex<Item>, conditions: Condition[], page: number) {
-  return toPage(index.find(conditions, PAGE_FETCH, offsetOf(page)), page);
+function findPage<Item>(index: SearchIndex<Item>, criteria: Criteria, page: number) {
+  return toPage(index.find(criteria, PAGE_FETCH, offsetOf(page)), page);
 }
 
-function lookUp<Item>(index: TermIndex<Item>, { q, ids = [] }: LookupQuery, page: number) {
+function lookUp<Item>(index: SearchIndex<Item>, { q, ids = [] }: LookupQuery, page: number) {
   return ids.length > 0
-    ? onlyPage(index.find(conditionsOfIds(ids), ids.length))
-    : findPage(index, conditionsOfText(q), page);
+    ? onlyPage(index.find(byIds(ids), ids.length))
+    : findPage(index, byText(q), page);
 }
 
 /**
@@ -42,7 +42,7 @@ export class SearchService implements OnApplicationBootstrap {
 
   async perfumes(filter: PerfumeFilter, page: number): Promise<Page<Perfume>> {
     const { perfumeIds } = await this.index.current();
-    const { items, nextPage } = findPage(perfumeIds, conditionsOfFilter(filter), page);
+    const { items, nextPage } = findPage(perfumeIds, byFilter(filter), page);
     return { items: await this.reader.byIds(items), nextPage };
   }
 

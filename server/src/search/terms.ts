@@ -1,59 +1,58 @@
-import type { GenderLean, Mood } from '../../../shared/enums';
 import type { PerfumeFilter } from '../../../shared/payloads/search';
-import type { Condition } from './term-index';
-import { prefixesOf, typedWords } from './words';
+import type { Perfume } from '../../../shared/responses/perfumes';
+import type { Criteria, Entry } from './search-index';
+import { typedWords, wordsOfName } from './words';
 
-export interface SearchablePerfume {
-  id: string;
-  name: string;
-  brandId: string;
+export interface SearchablePerfume extends Pick<
+  Perfume,
+  'id' | 'name' | 'brandId' | 'moods' | 'genderLean' | 'discontinued'
+> {
   brand: string;
   noteIds: string[];
-  moods: Mood[];
-  genderLean: GenderLean;
-  discontinued: boolean;
 }
 
-// No typed word holds a colon, so text never matches these.
-const facet = (name: string) => (value: string) => `${name}:${value.toLowerCase()}`;
-const idTerm = facet('id');
-const brandTerm = facet('brand');
-const noteTerm = facet('note');
-const moodTerm = facet('mood');
-const leanTerm = facet('lean');
-const STILL_MADE = facet('discontinued')('no');
+const tagOf = (kind: string) => (value: string) => `${kind}:${value.toLowerCase()}`;
+const idTag = tagOf('id');
+const brandTag = tagOf('brand');
+const noteTag = tagOf('note');
+const moodTag = tagOf('mood');
+const leanTag = tagOf('lean');
+const STILL_MADE = tagOf('discontinued')('no');
 
-export const termsOfPerfume = (perfume: SearchablePerfume): string[] => [
-  ...prefixesOf(`${perfume.brand} ${perfume.name}`),
-  brandTerm(perfume.brandId),
-  ...perfume.noteIds.map(noteTerm),
-  ...perfume.moods.map(moodTerm),
-  leanTerm(perfume.genderLean),
-  ...(perfume.discontinued ? [] : [STILL_MADE]),
-];
+export const perfumeEntry = (perfume: SearchablePerfume): Entry => ({
+  words: wordsOfName(`${perfume.brand} ${perfume.name}`),
+  tags: [
+    brandTag(perfume.brandId),
+    ...perfume.noteIds.map(noteTag),
+    ...perfume.moods.map(moodTag),
+    leanTag(perfume.genderLean),
+    ...(perfume.discontinued ? [] : [STILL_MADE]),
+  ],
+});
 
 /** For a brand or a note. */
-export const termsOfChoice = (id: string, names: string[]): string[] => [
-  idTerm(id),
-  ...names.flatMap(prefixesOf),
-];
+export const lookupEntry = (id: string, names: string[]): Entry => ({
+  words: names.flatMap(wordsOfName),
+  tags: [idTag(id)],
+});
 
-export const conditionsOfIds = (ids: string[]): Condition[] => [ids.map(idTerm)];
+export const byIds = (ids: string[]): Criteria => ({ prefixes: [], tagGroups: [ids.map(idTag)] });
 
 /** No text finds everything, and a text without a word, such as "%", finds nothing. */
-export function conditionsOfText(text = ''): Condition[] {
-  const words = typedWords(text);
-  return text && words.length === 0 ? [[]] : words.map(word => [word]);
+export function byText(text = ''): Criteria {
+  const prefixes = typedWords(text);
+  return { prefixes, tagGroups: text && prefixes.length === 0 ? [[]] : [] };
 }
 
-export function conditionsOfFilter(filter: PerfumeFilter): Condition[] {
+export function byFilter(filter: PerfumeFilter): Criteria {
   const { q, brandIds = [], notes = [], moods = [], genderLean, discontinued } = filter;
+  const { prefixes, tagGroups } = byText(q);
   const chips = [
-    brandIds.map(brandTerm),
-    ...notes.map(note => [noteTerm(note)]),
-    moods.map(moodTerm),
-    genderLean ? [leanTerm(genderLean)] : [],
+    brandIds.map(brandTag),
+    ...notes.map(note => [noteTag(note)]),
+    moods.map(moodTag),
+    genderLean ? [leanTag(genderLean)] : [],
     discontinued ? [] : [STILL_MADE],
   ];
-  return [...conditionsOfText(q), ...chips.filter(terms => terms.length > 0)];
+  return { prefixes, tagGroups: [...tagGroups, ...chips.filter(tags => tags.length > 0)] };
 }

@@ -1,29 +1,24 @@
 import { foldWords } from '../catalogue/fold';
 
 const APOSTROPHES = /['’‘`´ʼ]/g;
-const EDGE_OF_NUMBER = /(?<=\d)(?=\D)|(?<=\D)(?=\d)/;
+const NUMBER_OR_WORD = /\d+|[^\d ]+/g;
 
 const spelledOut = (text: string) => text.replaceAll('&', ' and ');
-const wordsOf = (text: string) => foldWords(text).flatMap(word => word.split(EDGE_OF_NUMBER));
+const wordsOf = (text: string): string[] => foldWords(text).join(' ').match(NUMBER_OR_WORD) ?? [];
 
-/** The words that a typed text asks for. Sources often leave "and" out, so it counts only alone. */
+/** Sources often leave "and" out of a name, so it is asked for only when typed alone. */
 export function typedWords(text: string): string[] {
   const words = wordsOf(spelledOut(text).replace(APOSTROPHES, ''));
   const telling = words.filter(word => word !== 'and');
   return [...new Set(telling.length > 0 ? telling : words)];
 }
 
-/** Every typed word that finds a name. "L'Eau" is found by the starts of "leau" and of "eau". */
-export function prefixesOf(name: string): string[] {
-  const prefixes: string[] = [];
+/** A compound is read on from each of its parts, so "L'Eau" holds "leau" and "eau". */
+export function wordsOfName(name: string): string[] {
+  const words: string[] = [];
   for (const compound of spelledOut(name).split(/\s+/)) {
     const parts = wordsOf(compound.replace(APOSTROPHES, ' '));
-    for (let first = 0; first < parts.length; first++) {
-      const word = parts.slice(first).join('');
-      for (let length = 1; length <= word.length; length++) {
-        prefixes.push(word.slice(0, length));
-      }
-    }
+    words.push(...parts.map((_, first) => parts.slice(first).join('')));
   }
-  return prefixes;
+  return words;
 }

@@ -1,13 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Page } from '../../../shared/responses/common';
 import type { SimilarUser } from '../../../shared/responses/community';
-import { ApiError } from '../common/api-error';
+import { testRequired } from '../common/api-error';
 import { onlyPage } from '../common/paging';
 import { Database } from '../database/database';
 import { ImagesService } from '../images/images.service';
-import { SIMILAR_USERS_QUERY } from './similar-users.query';
-
-type SimilarUserRow = Omit<SimilarUser, 'avatarUrl'> & { avatarId: string | null };
+import { toAuthor } from '../users/author';
+import { findSimilarUsers, type Seeker } from './find-similar-users';
 
 @Injectable()
 export class SimilarUsersService {
@@ -17,18 +16,22 @@ export class SimilarUsersService {
   ) {}
 
   async list(memberId: string): Promise<Page<SimilarUser>> {
-    const tested = await this.database.first(
-      'SELECT id FROM users WHERE id = $1 AND axis_scores IS NOT NULL',
+    const seeker = await this.database.first<Seeker>(
+      `SELECT id, axis_scores AS scores,
+         (SELECT count(*)::int FROM collection_items WHERE user_id = $1) AS "collectionSize"
+       FROM users WHERE id = $1 AND axis_scores IS NOT NULL`,
       [memberId],
     );
-    if (!tested) {
-      throw new ApiError('test_required', 'Take the taste test first.');
+    if (!seeker) {
+      throw testRequired();
     }
-    const rows = await this.database.rows<SimilarUserRow>(SIMILAR_USERS_QUERY, [memberId]);
+    const rows = await findSimilarUsers(this.database, seeker);
     return onlyPage(
-      rows.map(({ avatarId, ...user }) => ({
-        ...user,
-        avatarUrl: avatarId && this.images.urlOf(avatarId),
+      rows.map(({ scentCode, similarity, sharedPerfumes, ...author }) => ({
+        ...toAuthor(author, this.images),
+        scentCode,
+        similarity,
+        sharedPerfumes,
       })),
     );
   }

@@ -1,6 +1,13 @@
 import type { NoteFamily } from '../../../shared/enums';
 
-export type Pole = 'fresh' | 'warm' | 'light' | 'deep' | 'clean' | 'sweet' | 'quiet' | 'bold';
+/** The two ends of each axis, in the order of `AXES`. */
+export const POLES = [
+  ['fresh', 'warm'],
+  ['light', 'deep'],
+  ['clean', 'sweet'],
+  ['quiet', 'bold'],
+] as const;
+export type Pole = (typeof POLES)[number][number];
 
 /** A perfume that the member owns, or rated with four or five stars. */
 export interface Favourite {

@@ -1,29 +1,31 @@
-import { AXES, axisLean } from '../../../shared/taste';
+import { rankBy } from './math/numbers';
 import type { Model } from './model';
-import type { Taste } from './taste';
+import { search } from './ranking/search';
+import { sidesOf } from './ranking/sides';
+import { type Taste, weighNotes } from './taste';
 
-/** The ids of the 50 perfumes nearest to a taste after its exclusions, nearest first. */
-export function nearestPerfumes(model: Model, { axisScores, notes, excluded }: Taste): string[] {
-  const similarity = (perfume: number) =>
-    model.fame[perfume] +
-    model.noteIds[perfume].reduce((sum, id) => sum + (notes.get(id) ?? 0), 0) /
-      model.noteIds[perfume].length +
-    AXES.reduce(
-      (sum, axis) =>
-        sum + (axisScores ? axisLean(axisScores[axis]) : 0) * model.axes[axis][perfume],
-      0,
-    );
-  return [...model.ids.keys()]
-    .filter(perfume => model.isRecommendable[perfume] && !excluded.has(perfume))
-    .map(perfume => ({ id: model.ids[perfume], score: similarity(perfume) }))
-    .sort((one, other) => other.score - one.score)
-    .slice(0, 50)
-    .map(({ id }) => id);
+const CANDIDATE_COUNT = 50;
+
+/**
+ * The ids of the 50 perfumes nearest to a taste after its exclusions, nearest first. Its sides
+ * take turns, each as often as its share allows, so that opposite likes both show.
+ */
+export function nearestPerfumes(model: Model, taste: Taste): string[] {
+  const found = sidesOf(model, taste).flatMap(({ query, share }) =>
+    search(model, query, taste.excluded, CANDIDATE_COUNT).map((perfume, rank) => ({
+      id: model.ids[perfume],
+      nearness: share / (rank + 0.5),
+    })),
+  );
+  const ids = rankBy(found, ({ nearness }) => nearness).map(({ id }) => id);
+  return [...new Set(ids)].slice(0, CANDIDATE_COUNT);
 }
 
 /** The one or two notes of a perfume that weigh most in a taste. */
 export function sharedNotes(model: Model, taste: Taste, perfumeId: string): string[] {
-  return (model.noteIds[model.positions.get(perfumeId) ?? -1] ?? [])
-    .toSorted((one, other) => (taste.notes.get(other) ?? 0) - (taste.notes.get(one) ?? 0))
-    .slice(0, 2);
+  const perfume = model.positions.get(perfumeId);
+  const notes = perfume === undefined ? [] : weighNotes(model, taste, perfume);
+  return rankBy(notes, ([, weight]) => weight)
+    .slice(0, 2)
+    .map(([note]) => model.notes.terms[note]);
 }

@@ -1,21 +1,32 @@
 import { RECOMMENDATION_COUNT } from '../../../shared/limits';
+import { groundsFor } from './curation/grounds';
+import { memberRules } from './curation/member-rules';
+import { chooseEvidence } from './curation/reasons';
+import { fillSet } from './curation/rules';
 import type { PickedPerfume } from './evidence';
 import type { Model } from './model';
-import { sharedNotes } from './nearest';
+import { positionsOf } from './opinions';
 import type { Taste } from './taste';
 
-/** Fills a set up to twelve from the candidates. The kept picks come first, unchanged. */
+/** Fills a set up to twelve from the candidates, nearest first. Kept picks lead it, unchanged. */
 export function pickPerfumes(
   model: Model,
   taste: Taste,
   candidateIds: string[],
   kept: PickedPerfume[] = [],
 ): PickedPerfume[] {
-  const added = candidateIds
-    .filter(id => kept.every(({ perfumeId }) => perfumeId !== id))
-    .map<PickedPerfume>(perfumeId => ({
-      perfumeId,
-      evidence: { kind: 'notes', noteIds: sharedNotes(model, taste, perfumeId) },
-    }));
-  return [...kept, ...added].slice(0, RECOMMENDATION_COUNT);
+  const staying = positionsOf(
+    model,
+    kept.map(({ perfumeId }) => perfumeId),
+  );
+  const candidates = positionsOf(model, candidateIds);
+  const set = fillSet(staying, candidates, memberRules(model, taste), RECOMMENDATION_COUNT);
+
+  const picks = [...kept];
+  for (const perfume of set.slice(staying.length)) {
+    const given = picks.map(({ evidence }) => evidence);
+    const evidence = chooseEvidence(groundsFor(model, taste, perfume, given), given);
+    picks.push({ perfumeId: model.ids[perfume], evidence });
+  }
+  return picks.slice(0, RECOMMENDATION_COUNT);
 }

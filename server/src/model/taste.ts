@@ -1,27 +1,54 @@
+import { SHELVES } from '../../../shared/enums';
 import type { AxisScores } from '../../../shared/taste';
 import type { Member, Signal } from './inputs';
+import { dot } from './math/embedding';
+import { type Row, rowOf } from './math/sparse';
 import type { Model } from './model';
+import { opinionsOf, positionsOf } from './opinions';
+import { leansOf } from './ranking/answers';
+import { termProfile } from './ranking/features';
 
+/** A member in the model's terms, where a perfume is its position. */
 export interface Taste {
   axisScores: AxisScores | null;
-  notes: Map<string, number>;
+  opinions: Row;
+  /** The notes that the opinions speak most for and against. */
+  noteProfile: Row;
+  owned: Set<number>;
+  shelved: Set<number>;
+  /** What a reason may name: owned or rated well, with nothing said against it. */
+  favourites: number[];
+  /** Owned, dismissed or reviewed. */
   excluded: Set<number>;
 }
 
 export function tasteOf(model: Model, { axisScores, history }: Member): Taste {
   const having = (...signals: Signal[]) =>
-    new Set(
-      signals.flatMap(signal => history[signal] ?? []).flatMap(id => model.positions.get(id) ?? []),
-    );
-  const disliked = having('rated1', 'rated2', 'dismissed');
-  const known = new Set([...disliked, ...having('owned', 'wishlist', 'rated4', 'rated5')]);
-  const notes = new Map<string, number>();
-  for (const perfume of known) {
-    const share = (disliked.has(perfume) ? -1 : 1) / known.size;
-    for (const id of model.noteIds[perfume]) {
-      notes.set(id, (notes.get(id) ?? 0) + share * (model.noteWeights.get(id) ?? 0));
-    }
-  }
-  const excluded = new Set([...disliked, ...having('owned', 'rated3', 'rated4', 'rated5')]);
-  return { axisScores, notes, excluded };
+    new Set(signals.flatMap(signal => positionsOf(model, history[signal])));
+  const praised = having('owned', 'rated4', 'rated5');
+  const faulted = having('dismissed', 'rated1', 'rated2', 'rated3');
+  // Views teach what goes together, but are no part of one's own taste.
+  const opinions = opinionsOf(model, { ...history, viewed: [] });
+  return {
+    axisScores,
+    opinions,
+    noteProfile: termProfile(model.notes, opinions),
+    owned: having('owned'),
+    shelved: having(...SHELVES),
+    favourites: [...praised]
+      .filter(perfume => !faulted.has(perfume))
+      .sort((one, other) => one - other),
+    excluded: new Set([...praised, ...faulted]),
+  };
+}
+
+/** How much each note of a perfume weighs in a taste. */
+export function weighNotes(model: Model, taste: Taste, perfume: number): Row {
+  const leans = taste.axisScores && leansOf(taste.axisScores);
+  const fitToAnswers = (note: number) =>
+    leans ? dot(model.noteAxes, note, leans) / leans.length : 0;
+  const notes = [...rowOf(model.notes.byPerfume, perfume).keys()];
+  return new Map(
+    notes.map(note => [note, 2 * (taste.noteProfile.get(note) ?? 0) + fitToAnswers(note)]),
+  );
 }

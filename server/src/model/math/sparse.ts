@@ -1,0 +1,100 @@
+/** A sparse vector: position → value. */
+export type Row = Map<number, number>;
+
+/** A matrix in compressed rows: row `r` has the entries from `starts[r]` to `starts[r + 1]`. */
+export interface Sparse {
+  height: number;
+  width: number;
+  starts: Int32Array;
+  columns: Int32Array;
+  values: Float32Array;
+}
+
+export function buildSparse(height: number, width: number, rowAt: (row: number) => Row): Sparse {
+  const starts = new Int32Array(height + 1);
+  const columns: number[] = [];
+  const values: number[] = [];
+  for (let row = 0; row < height; row++) {
+    rowAt(row).forEach((value, column) => {
+      columns.push(column);
+      values.push(value);
+    });
+    starts[row + 1] = columns.length;
+  }
+  return {
+    height,
+    width,
+    starts,
+    columns: new Int32Array(columns),
+    values: new Float32Array(values),
+  };
+}
+
+export function rowOf({ starts, columns, values }: Sparse, row: number): Row {
+  const entries: Row = new Map();
+  for (let at = starts[row]; at < starts[row + 1]; at++) {
+    entries.set(columns[at], values[at]);
+  }
+  return entries;
+}
+
+export function transpose({ height, width, starts, columns, values }: Sparse): Sparse {
+  const turned = {
+    height: width,
+    width: height,
+    starts: new Int32Array(width + 1),
+    columns: new Int32Array(columns.length),
+    values: new Float32Array(values.length),
+  };
+  columns.forEach(column => turned.starts[column + 1]++);
+  for (let column = 0; column < width; column++) {
+    turned.starts[column + 1] += turned.starts[column];
+  }
+  const free = turned.starts.slice();
+  for (let row = 0; row < height; row++) {
+    for (let at = starts[row]; at < starts[row + 1]; at++) {
+      const target = free[columns[at]]++;
+      turned.columns[target] = row;
+      turned.values[target] = values[at];
+    }
+  }
+  return turned;
+}
+
+/** The weighted sum of some rows. */
+export function sumRows({ width, starts, columns, values }: Sparse, rows: Row): Float32Array {
+  const sums = new Float32Array(width);
+  for (const [row, weight] of rows) {
+    for (let at = starts[row], end = starts[row + 1]; at < end; at++) {
+      sums[columns[at]] += weight * values[at];
+    }
+  }
+  return sums;
+}
+
+export function addTo<Key>(sums: Map<Key, number>, key: Key, amount: number): void {
+  sums.set(key, (sums.get(key) ?? 0) + amount);
+}
+
+/** Changes each value, and drops those that become zero. */
+export function mapRow(row: Row, change: (value: number, position: number) => number): Row {
+  const changed: Row = new Map();
+  row.forEach((value, position) => {
+    const result = change(value, position);
+    if (result !== 0) {
+      changed.set(position, result);
+    }
+  });
+  return changed;
+}
+
+export function unitRow(row: Row): Row {
+  const length = Math.hypot(...row.values()) || 1;
+  return mapRow(row, value => value / length);
+}
+
+/** The entries that lie furthest from zero, strongest first. */
+export function strongest(entries: Iterable<[number, number]>, count: number): Row {
+  const sorted = [...entries].sort(([, one], [, other]) => Math.abs(other) - Math.abs(one));
+  return new Map(sorted.slice(0, count));
+}

@@ -5,4 +5,6 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './global.css',
   inlineRem: 16,
+  // Otherwise every build rewrites tsconfig.json, which already has NativeWind's types.
+  disableTypeScriptGeneration: true,
 });

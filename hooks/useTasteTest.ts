@@ -7,7 +7,7 @@ import { useOnline } from './useOnline';
 import { useSubmitTest } from './useSubmitTest';
 import type { TestDraft } from './useTestDraft';
 
-export const DOUBLE_TAP_MILLISECONDS = 400;
+const DOUBLE_TAP_MILLISECONDS = 400;
 
 /** True while a tap could still be the second half of the one that led to this step. */
 function useDoubleTapLock(step: number): boolean {

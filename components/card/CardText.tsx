@@ -14,6 +14,7 @@ const VARIANTS = {
   brand: { ...FACES.serif, fontSize: 15 },
   body: { ...FACES.regular, fontSize: 13.5 },
   label: { ...FACES.semiBold, fontSize: 13 },
+  family: { ...FACES.semiBold, fontSize: 12 },
   score: { ...FACES.regular, fontSize: 11 },
 };
 

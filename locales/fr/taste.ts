@@ -131,7 +131,7 @@ export const taste: typeof english = {
       },
     },
     b: {
-      measure: 'Profondeur',
+      measure: 'Densité',
       low: { pole: 'Léger', meaning: 'Vous préférez les parfums aériens, qui ne pèsent jamais.' },
       high: {
         pole: 'Dense',

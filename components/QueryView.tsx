@@ -9,8 +9,14 @@ import { errorMessage } from '../utils/errorMessage';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  query: QueryState<Data>;
   skeleton?: ReactNode;
   children(data: Data): ReactNode;
 }

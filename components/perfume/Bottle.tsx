@@ -38,16 +38,15 @@ const SHAPES = [
 ];
 
 interface BottleProps {
-  /** The same seed always gives the same shape. */
-  seed: string;
+  /** Any whole number: the shapes repeat. */
+  shape: number;
   /** From the shoulder down. */
   colors: [string, string];
 }
 
-export default function Bottle({ seed, colors }: BottleProps) {
+export default function Bottle({ shape, colors }: BottleProps) {
   const gradientId = useId();
-  const sum = [...seed].reduce((total, character) => total + character.charCodeAt(0), 0);
-  const { glass, gleam, cap } = SHAPES[sum % SHAPES.length];
+  const { glass, gleam, cap } = SHAPES[shape % SHAPES.length];
   return (
     <Svg width="100%" height="100%" viewBox="-38 0 76 100">
       <Defs>

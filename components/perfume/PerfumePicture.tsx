@@ -5,6 +5,8 @@ import type { Perfume } from '../../shared/responses/perfumes';
 import { COLORS, FAMILY_COLORS } from '../../theme/colors';
 import Bottle from './Bottle';
 
+const shapeOf = ({ id }: Perfume) => [...id].reduce((sum, digit) => sum + digit.charCodeAt(0), 0);
+
 interface PerfumePictureProps {
   perfume: Perfume;
   /** Its size and corners. */
@@ -30,7 +32,7 @@ export default function PerfumePicture({ perfume, className }: PerfumePicturePro
             className="flex-1"
           />
         ) : (
-          <Bottle seed={perfume.id} colors={[main, second]} />
+          <Bottle shape={shapeOf(perfume)} colors={[main, second]} />
         )}
       </View>
     </View>

@@ -1,5 +1,6 @@
 export const discovery = {
   ad: 'Advertisement',
+  emptyRail: 'Nothing to show yet. Look again soon.',
   banners: {
     explore: 'Explore the collection',
     next: 'Next banner',
@@ -8,7 +9,6 @@ export const discovery = {
   home: {
     trending: 'Trending this week',
     allPicks: 'All picks for {{code}}',
-    none: 'Nothing to show yet. Look again soon.',
   },
   invitation: {
     title: 'Find your signature scent',
@@ -51,14 +51,13 @@ export const discovery = {
     reviewCount_other: '{{total}} reviews',
     unrated: 'Not rated yet',
     notes: 'Notes',
-    topNotes: 'Top',
-    heartNotes: 'Heart',
-    baseNotes: 'Base',
+    topNotes: 'Top notes',
+    heartNotes: 'Heart notes',
+    baseNotes: 'Base notes',
     noNotes: 'This perfume’s notes aren’t listed yet.',
     accords: 'Accords',
     moods: 'Moods',
     similar: 'Similar perfumes',
-    noSimilar: 'We know too little about this one to compare it.',
     reviews: 'Reviews',
     noReviews: 'No reviews yet. If you’ve worn it, write the first.',
   },

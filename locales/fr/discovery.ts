@@ -2,6 +2,7 @@ import type { discovery as english } from '../en/discovery';
 
 export const discovery: typeof english = {
   ad: 'Publicité',
+  emptyRail: 'Rien à afficher pour le moment. Revenez bientôt.',
   banners: {
     explore: 'Découvrir la sélection',
     next: 'Bannière suivante',
@@ -10,7 +11,6 @@ export const discovery: typeof english = {
   home: {
     trending: 'Tendances de la semaine',
     allPicks: 'Toute la sélection pour {{code}}',
-    none: 'Rien à afficher pour le moment. Revenez bientôt.',
   },
   invitation: {
     title: 'Trouvez votre parfum signature',
@@ -62,14 +62,13 @@ export const discovery: typeof english = {
     reviewCount_other: '{{total}} avis',
     unrated: 'Pas encore noté',
     notes: 'Notes',
-    topNotes: 'Tête',
-    heartNotes: 'Cœur',
-    baseNotes: 'Fond',
+    topNotes: 'Notes de tête',
+    heartNotes: 'Notes de cœur',
+    baseNotes: 'Notes de fond',
     noNotes: 'Les notes de ce parfum ne sont pas encore renseignées.',
     accords: 'Accords',
     moods: 'Humeurs',
     similar: 'Parfums similaires',
-    noSimilar: 'Nous en savons trop peu sur ce parfum pour le comparer.',
     reviews: 'Avis',
     noReviews: 'Aucun avis pour le moment. Si vous l’avez porté, écrivez le premier.',
   },

@@ -1,0 +1,66 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { GestureDetector, Touchable } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import type { Banner } from '../../shared/responses/perfumes';
+import Chip from '../Chip';
+import BannerCard from './BannerCard';
+import { useSwipePager } from './useSwipePager';
+
+const FULL_WIDTH = { width: '100%' } as const;
+
+interface BannerCarouselProps {
+  banners: Banner[];
+  onOpen(banner: Banner): void;
+}
+
+export default function BannerCarousel({ banners, onOpen }: BannerCarouselProps) {
+  const { t } = useTranslation();
+  const total = banners.length;
+  const { page, turnTo, swipe, row } = useSwipePager(total);
+  const labelAt = (index: number) =>
+    t('discovery.banners.position', { title: banners[index].title, number: index + 1, total });
+
+  function showNext() {
+    const next = (page + 1) % total;
+    turnTo(next);
+    AccessibilityInfo.announceForAccessibility(labelAt(next));
+  }
+
+  return (
+    <View className="-mx-5 overflow-hidden px-5">
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false}>
+          <Animated.View {...row}>
+            {banners.map((banner, index) => (
+              <Touchable
+                key={banner.id}
+                accessible
+                role="button"
+                aria-label={labelAt(index)}
+                aria-hidden={index !== page}
+                tabIndex={index === page ? 0 : -1}
+                activeOpacity={0.7}
+                onPress={() => onOpen(banner)}
+                style={FULL_WIDTH}
+              >
+                <BannerCard title={banner.title} imageUrl={banner.imageUrl} />
+              </Touchable>
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {total > 1 && (
+        <View className="absolute right-8 top-1.5">
+          <Chip
+            label={`${page + 1}/${total}`}
+            aria-label={t('discovery.banners.next')}
+            trailingIcon={ChevronRight}
+            onPress={showNext}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Perfume } from '../../shared/responses/perfumes';
+import QueryView, { type QueryState } from '../QueryView';
+import SectionHeader from '../SectionHeader';
+import SideScroll from '../SideScroll';
+import Skeleton from '../Skeleton';
+import StyledText from '../StyledText';
+import DiscontinuedTag from './DiscontinuedTag';
+import PerfumeLink from './PerfumeLink';
+import PerfumePicture from './PerfumePicture';
+
+function Tile({ perfume }: { perfume: Perfume }) {
+  return (
+    <PerfumeLink perfumeId={perfume.id} className="w-[124px] gap-1.5">
+      <PerfumePicture perfume={perfume} className="h-[124px] rounded-card" />
+      <View>
+        <StyledText variant="label" numberOfLines={2}>
+          {perfume.name}
+        </StyledText>
+        <StyledText variant="caption" tone="quiet" numberOfLines={1}>
+          {perfume.brand.name}
+        </StyledText>
+      </View>
+      <DiscontinuedTag perfume={perfume} />
+    </PerfumeLink>
+  );
+}
+
+interface PerfumeRailProps {
+  title: string;
+  action?: ReactNode;
+  query: QueryState<Perfume[]>;
+}
+
+export default function PerfumeRail({ title, action, query }: PerfumeRailProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="region" aria-label={title} className="gap-3">
+      <SectionHeader title={title} action={action} />
+      <QueryView
+        query={query}
+        skeleton={<Skeleton horizontal count={4} className="mb-10 h-[124px] w-[124px]" />}
+      >
+        {perfumes =>
+          perfumes.length > 0 ? (
+            <SideScroll className="gap-3">
+              {perfumes.map(perfume => (
+                <Tile key={perfume.id} perfume={perfume} />
+              ))}
+            </SideScroll>
+          ) : (
+            <StyledText tone="quiet">{t('discovery.emptyRail')}</StyledText>
+          )
+        }
+      </QueryView>
+    </View>
+  );
+}

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DeletionWorker } from '../../server/src/deletion/deletion.worker';
+import { PURGE_BATCH } from '../../server/src/deletion/purge.service';
 import { DAY } from '../../shared/durations';
 
 export const newReceiptKey = () => randomBytes(16).toString('hex');
@@ -28,3 +29,11 @@ export const errorsIn = logs =>
     .map(line => JSON.parse(line))
     .filter(({ level }) => level >= 50)
     .map(({ msg }) => msg);
+
+/** More comments than the daily limit allows, and than two batches of a purge take. */
+export const addManyComments = (database, member, review) =>
+  database.rows(
+    `INSERT INTO comments (review_id, user_id, text, created_at)
+     SELECT $1, $2, 'Again.', now() FROM generate_series(1, $3::int)`,
+    [review.id, member.id, 2.5 * PURGE_BATCH],
+  );

@@ -47,12 +47,15 @@ export class DeletionWorker implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   private async work(): Promise<void> {
-    // A missing ledger must not stop the purges, which need only the database.
-    await this.replay
-      .replayIfDue()
-      .catch((error: unknown) => this.logger.error('The ledger could not be replayed', error));
     await this.purge.reportOverdue();
-    while (!this.stopping && (await this.purge.advance())) {
+    while (!this.stopping) {
+      // A missing ledger must not stop the purges, which need only the database.
+      await this.replay
+        .replayIfDue()
+        .catch((error: unknown) => this.logger.error('The ledger could not be replayed', error));
+      if (!(await this.purge.advance())) {
+        return;
+      }
       await rest(REST_BETWEEN_BATCHES);
     }
   }

@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+import { anAccount, tokensFor } from '../../test/app/members';
+import { fill, openSettings, press, renderApp, setConnected } from '../../test/app/renderApp';
+import { refusal } from '../../test/app/scriptedApi';
+
+const account = anAccount();
+const tokens = tokensFor(account);
+
+async function openSignIn(answers) {
+  const app = await renderApp({
+    answers: {
+      'POST /auth/code': null,
+      'POST /auth/signin': tokens,
+      'GET /me': account,
+      ...answers,
+    },
+  });
+  await openSettings();
+  await press('Sign in');
+  return app;
+}
+
+async function askForCode(email = account.email) {
+  await fill('Email', email);
+  await press('Send me a code');
+}
+
+async function enterCode(code = '123456') {
+  await fill('Six-digit code', code);
+  await press('Sign in');
+}
+
+test('a returning member signs in and is back where they were', async () => {
+  const { api, device } = await openSignIn();
+
+  await askForCode(' Amber@Scentiform.test ');
+  await enterCode('123 456');
+
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeVisible();
+  expect(api.requestsTo('POST /auth/signin')[0].body).toEqual({
+    email: account.email,
+    code: '123456',
+  });
+  expect(device.keychain).toEqual(tokens);
+});
+
+test('a new member chooses a nickname that is neither reserved nor taken', async () => {
+  const { api } = await openSignIn({
+    'GET /me': { ...account, nickname: null },
+    'PUT /me/nickname': refusal('nickname_taken'),
+  });
+  await askForCode();
+  await enterCode();
+
+  await fill('Nickname', 'Deleted user');
+  await press('Continue');
+  expect(await screen.findByText('This nickname is reserved.')).toBeVisible();
+
+  await fill('Nickname', 'iris');
+  await press('Continue');
+  expect(await screen.findByText('That nickname is taken. Try another.')).toBeVisible();
+
+  api.answer({ 'PUT /me/nickname': account });
+  await fill('Nickname', account.nickname);
+  await press('Continue');
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeVisible();
+});
+
+test('a member who quit before choosing a nickname is asked again', async () => {
+  await renderApp({ account: { ...account, nickname: null } });
+
+  await press('Profile', 'tab');
+  await press('Choose a nickname');
+
+  expect(await screen.findByLabelText('Nickname')).toBeVisible();
+});
+
+test('a malformed address is refused without asking the server', async () => {
+  const { api } = await openSignIn();
+
+  await askForCode('amber@');
+
+  expect(await screen.findByText('Enter a valid email address.')).toBeVisible();
+  expect(api.requestsTo('POST /auth/code')).toEqual([]);
+});
+
+test.each([
+  ['Too many tries. Try again in 12 minutes.', refusal('rate_limited', { retryAfterSeconds: 700 })],
+  ['We can’t send email right now. Try again in a few minutes.', refusal('mail_unavailable')],
+  ['Not this address.', refusal('invalid_fields', { fields: { email: 'Not this address.' } })],
+])('a refused request for a code keeps the address and says: %s', async (message, answer) => {
+  await openSignIn({ 'POST /auth/code': answer });
+
+  await askForCode();
+
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(account.email);
+});
+
+test('after a wrong code, a new one can be sent or the address corrected', async () => {
+  const { api } = await openSignIn({ 'POST /auth/signin': refusal('wrong_code') });
+  await askForCode();
+
+  await enterCode();
+  expect(await screen.findByText('That code is wrong or has expired.')).toBeVisible();
+
+  await press('Send a new code');
+  expect(await screen.findByText('A new code is on its way.')).toBeVisible();
+  expect(api.requestsTo('POST /auth/code')).toHaveLength(2);
+
+  await press('Use another address');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(account.email);
+});
+
+test('offline, no code can be asked for', async () => {
+  await openSignIn();
+
+  await setConnected(false);
+
+  expect(screen.getByRole('button', { name: 'Send me a code' })).toBeDisabled();
+});

@@ -28,9 +28,9 @@ export class CollectionService {
   shelve(memberId: string, perfumeId: string, shelf: Shelf): Promise<void> {
     return this.database.asMember(memberId, async tx => {
       const at = this.clock.now();
-      await requirePerfume(tx, perfumeId);
       const changed = await tx.first(
-        `INSERT INTO collection_items AS item (user_id, perfume_id, shelf, added_at) VALUES ($1, $2, $3, $4)
+        `INSERT INTO collection_items AS item (user_id, perfume_id, shelf, added_at)
+         SELECT $1, id, $3, $4 FROM perfumes WHERE id = $2
          ON CONFLICT (user_id, perfume_id) DO UPDATE SET shelf = $3, added_at = $4 WHERE item.shelf <> $3
          RETURNING shelf`,
         [memberId, perfumeId, shelf, at],
@@ -38,6 +38,8 @@ export class CollectionService {
       if (changed) {
         await recordInteraction(tx, { memberId, perfumeId, kind: 'collect', at });
         await endSet(tx, memberId);
+      } else {
+        await requirePerfume(tx, perfumeId);
       }
     });
   }

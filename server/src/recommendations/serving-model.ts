@@ -89,6 +89,8 @@ export class ServingModel implements OnApplicationShutdown {
       workerData: this.settings.databaseUrl,
       minThreads: 1,
       maxThreads: 1,
+      // V8's default would keep 40 MB more for garbage, and rank no faster.
+      resourceLimits: { maxYoungGenerationSizeMb: 8 },
     });
     started.on('error', report).run(undefined).catch(report);
     return started;

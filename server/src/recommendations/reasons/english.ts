@@ -20,7 +20,7 @@ export const ENGLISH_REASONS = {
   quiet2: 'A whisper of {{notes}}, for your quiet side.',
   bold1: '{{notes}}, with the presence you go for.',
   bold2: 'Leaves a trail of {{notes}}, for your bold side.',
-  family1: '{{notes}}: {{family}} is one of your top families.',
+  family1: '{{notes}}, from the {{family}} family on your card.',
   family2: 'For your love of {{family}} scents: {{notes}}.',
   sharedNotes1: 'Has the {{notes}} of {{favourite}}.',
   sharedNotes2: 'Shares its {{notes}} with {{favourite}}.',

@@ -7,3 +7,5 @@ export async function answerQuestions(page, choices) {
     await optionsOn(page).nth('AB'.indexOf(choice)).click();
   }
 }
+
+export const cardOn = (page, code) => page.getByRole('img', { name: new RegExp(`^${code}, `) });

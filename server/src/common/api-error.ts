@@ -10,6 +10,9 @@ export class ApiError extends Error {
   }
 }
 
+export const refusedField = (code: ErrorCode, field: string, message: string) =>
+  new ApiError(code, message, { fields: { [field]: message } });
+
 export const signInRequired = () => new ApiError('unauthorized', 'Sign in to continue.');
 export const testRequired = () => new ApiError('test_required', 'Take the taste test first.');
 

@@ -11,10 +11,19 @@ export class InvalidFieldsError extends Error {
   }
 }
 
-const nestsDeeperThan = (levels: number, value: unknown): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  (levels === 0 || Object.values(value).some(inner => nestsDeeperThan(levels - 1, inner)));
+// class-transformer recurses without a limit, and calls whatever a value names as its constructor.
+function refuseUnsafeShape(value: unknown, depth = 1): void {
+  if (typeof value !== 'object' || value === null) {
+    return;
+  }
+  if (depth > MAX_NESTING) {
+    throw new ApiError('bad_request', `Nest values at most ${MAX_NESTING} deep.`);
+  }
+  if (Object.hasOwn(value, 'constructor')) {
+    throw new ApiError('bad_request', 'No field may be named "constructor".');
+  }
+  Object.values(value).forEach(inner => refuseUnsafeShape(inner, depth + 1));
+}
 
 /** Checks every `@Body()` and `@Query()` against the payload class that it is typed with. */
 @Injectable()
@@ -24,9 +33,10 @@ export class PayloadPipe implements PipeTransform {
       return value;
     }
     const input = value ?? {};
-    if (Array.isArray(input) || nestsDeeperThan(MAX_NESTING, input)) {
-      throw new ApiError('bad_request', `Send a JSON object, nested at most ${MAX_NESTING} deep.`);
+    if (Array.isArray(input)) {
+      throw new ApiError('bad_request', 'Send a JSON object.');
     }
+    refuseUnsafeShape(input);
     const { payload, problems } = checkPayload(metatype, { ...input });
     if (Object.keys(problems).length > 0) {
       throw new InvalidFieldsError(problems);

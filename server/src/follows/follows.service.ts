@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { ApiError, orNotFound } from '../common/api-error';
+import { orNotFound, refusedField } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 
@@ -12,8 +12,7 @@ export class FollowsService {
 
   async follow(memberId: string, followeeId: string): Promise<void> {
     if (followeeId === memberId) {
-      const message = 'You can’t follow yourself.';
-      throw new ApiError('invalid_fields', message, { fields: { followeeId: message } });
+      throw refusedField('invalid_fields', 'followeeId', 'You can’t follow yourself.');
     }
     await this.database.asMember(memberId, async tx => {
       // A follow is the followee's data too, so it holds off their deletion as well.

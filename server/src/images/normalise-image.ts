@@ -1,5 +1,5 @@
 import sharp, { type ResizeOptions } from 'sharp';
-import { ApiError } from '../common/api-error';
+import { refusedField } from '../common/api-error';
 
 const MAX_MEGAPIXELS = 52;
 const FORMATS = ['jpeg', 'png', 'webp'];
@@ -29,5 +29,5 @@ export async function normaliseImage(bytes: Buffer, frame: keyof typeof FRAMES):
     // sharp's errors have no codes, and each gets the answer below.
   }
   const message = `Use an undamaged JPEG, PNG or WebP image of at most ${MAX_MEGAPIXELS} megapixels.`;
-  throw new ApiError('invalid_image', message, { fields: { file: message } });
+  throw refusedField('invalid_image', 'file', message);
 }

@@ -3,8 +3,8 @@ import type { PerfumeDetail } from '../../../shared/responses/perfumes';
 import { orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { recordInteraction } from '../interactions/record-interaction';
 import { PERFUME_COLUMN, PerfumeReader, type PerfumeRow } from './perfume-reader';
+import { ViewRecorder } from './view-recorder';
 
 type DetailRow = PerfumeRow &
   Pick<PerfumeDetail, 'shelf' | 'ownReviewId'> & { viewedToday: boolean };
@@ -14,6 +14,7 @@ export class PerfumesService {
   constructor(
     private readonly database: Database,
     private readonly reader: PerfumeReader,
+    private readonly views: ViewRecorder,
     private readonly clock: Clock,
   ) {}
 
@@ -32,9 +33,7 @@ export class PerfumesService {
     );
     const row = orNotFound(found, 'perfume');
     if (memberId && !row.viewedToday) {
-      await this.database.asMember(memberId, tx =>
-        recordInteraction(tx, { memberId, perfumeId, kind: 'view', at }),
-      );
+      this.views.record(memberId, perfumeId, at);
     }
     return { ...this.reader.fromRow(row), shelf: row.shelf, ownReviewId: row.ownReviewId };
   }

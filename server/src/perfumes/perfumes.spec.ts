@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { DAY } from '../../../shared/durations';
-import { apiForSuite } from '../../../test/server/test-api';
+import { apiForSuite, startApi } from '../../../test/server/test-api';
+import { ViewRecorder } from './view-recorder';
 
 const api = apiForSuite();
 const open = async (visitor, id) => (await visitor.get(`/perfumes/${id}`).expect(200)).body;
+
+async function interactionsWith(id) {
+  await api.app.get(ViewRecorder).caughtUp();
+  return api.database.rows('SELECT user_id, kind FROM interactions WHERE perfume_id = $1', [id]);
+}
 
 test('a perfume shows its notes as written, and no imported votes as a rating', async () => {
   const id = await api.addPerfume({
@@ -77,14 +84,26 @@ test('a view is recorded once per member, perfume and day, and never for a guest
   startNextDay();
   const [id, member] = await Promise.all([api.addPerfume(), api.signUp()]);
   const view = { user_id: member.id, kind: 'view' };
-  const recorded = () =>
-    api.database.rows('SELECT user_id, kind FROM interactions WHERE perfume_id = $1', [id]);
 
   await Promise.all([api.guest, member, member].map(visitor => open(visitor, id)));
   await open(member, id);
-  expect(await recorded()).toEqual([view]);
+  expect(await interactionsWith(id)).toEqual([view]);
 
   startNextDay();
   await open(await api.signIn(member.email), id);
-  expect(await recorded()).toEqual([view, view]);
+  expect(await interactionsWith(id)).toEqual([view, view]);
+});
+
+test('a page does not wait for its view to be stored, but a shutdown does', async () => {
+  const [id, member] = await Promise.all([api.addPerfume(), api.signUp()]);
+  const other = await startApi({ env: api.env, clock: api.clock });
+  const { stopping } = await api.database.asMember(member.id, async () => {
+    await open(other.withToken(member.tokens.accessToken), id);
+    const closed = once(other.app.getHttpServer(), 'close');
+    const shutdown = { stopping: other.stop() };
+    await closed;
+    return shutdown;
+  });
+  await stopping;
+  expect(await interactionsWith(id)).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import { onlyPage } from '../common/paging';
 import { Reusable } from '../common/reusable';
 import { Database } from '../database/database';
 import { PerfumeReader } from './perfume-reader';
+import { ViewRecorder } from './view-recorder';
 
 const TRENDING_COUNT = 12;
 const WEEK = 7 * DAY;
@@ -24,10 +25,12 @@ export class TrendingService {
   constructor(
     private readonly database: Database,
     private readonly reader: PerfumeReader,
+    private readonly views: ViewRecorder,
     private readonly clock: Clock,
   ) {}
 
   async list(): Promise<Page<Perfume>> {
+    await this.views.caughtUp();
     return onlyPage(await this.reader.byIds(await this.ranking.current()));
   }
 

@@ -75,7 +75,7 @@ describe('in a busy week', () => {
     const other = await startApi({ env: api.env, clock: api.clock });
     try {
       const member = await api.signUp();
-      await view(member, 14);
+      await view(other.withToken(member.tokens.accessToken), 14);
       expect((await trending(other))[0]).toBe(14);
       await member.delete('/me').expect(200);
       expect(await trending(other)).not.toContain(14);

@@ -36,8 +36,9 @@ export class SearchService implements OnApplicationBootstrap {
     private readonly reader: PerfumeReader,
   ) {}
 
-  async onApplicationBootstrap(): Promise<void> {
-    await this.index.current();
+  /** A head start that other routes do not wait for. If it fails, the first search tries again. */
+  onApplicationBootstrap(): void {
+    this.index.current().catch(() => undefined);
   }
 
   async perfumes(filter: PerfumeFilter, page: number): Promise<Page<Perfume>> {

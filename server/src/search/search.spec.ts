@@ -159,7 +159,7 @@ describe('search results', () => {
       await api.addPerfume({ brand: 'Early', name: 'Draft' });
       for (const [change, query, expected] of [
         ["perfumes SET name = 'Final' WHERE name = 'Draft'", 'q=final', [{ name: 'Final' }]],
-        ["brands SET name = 'Late' WHERE name = 'Early'", 'q=late', [{ name: 'Final' }]],
+        ["brands SET name = 'Late' WHERE name = 'Early'", 'q=late', [{ brand: { name: 'Late' } }]],
         ["perfumes SET note_ids = '{fig}' WHERE name = 'Final'", 'notes=fig', [{ name: 'Final' }]],
         ["perfumes SET rating_avg = 4.5 WHERE name = 'Final'", 'q=final', [{ ratingAvg: 4.5 }]],
         ["perfumes SET discontinued = true WHERE name = 'Final'", 'q=final', []],

@@ -2,10 +2,8 @@ import { RECOMMENDATION_COUNT } from '../../shared/limits';
 import { groupBy } from '../../server/src/catalogue/group-by';
 import type { CataloguePerfume } from '../../server/src/model/inputs';
 import {
-  addTo,
   buildSparse,
-  type Row,
-  rowOf,
+  mapRows,
   type Sparse,
   sumRows,
   transpose,
@@ -13,27 +11,21 @@ import {
 } from '../../server/src/model/math/sparse';
 import type { Catalogue } from '../../server/src/model/model';
 import { positionsOf } from '../../server/src/model/opinions';
-import { search, table } from '../../server/src/model/ranking/search';
+import { matching } from '../../server/src/model/ranking/features';
+import { search } from '../../server/src/model/ranking/search';
 
 /** A standard method: the twelve perfumes closest to some given ones, but for those left out. */
 export type Peer = (givenIds: string[], leftOut: Iterable<number>) => string[];
 
 function bySumOfCosines(catalogue: Catalogue, vectors: Sparse): Peer {
-  const units = buildSparse(vectors.height, vectors.width, perfume =>
-    unitRow(rowOf(vectors, perfume)),
-  );
+  const units = mapRows(vectors, unitRow);
   const turned = transpose(units);
   return (givenIds, leftOut) => {
-    const profile: Row = new Map();
-    for (const perfume of positionsOf(catalogue, givenIds)) {
-      rowOf(units, perfume).forEach((value, column) => addTo(profile, column, value));
-    }
-    const best = search(
-      catalogue,
-      [[1, table(sumRows(turned, profile))]],
-      leftOut,
-      RECOMMENDATION_COUNT,
+    const profile = sumRows(
+      units,
+      new Map(positionsOf(catalogue, givenIds).map(perfume => [perfume, 1])),
     );
+    const best = search(catalogue, [[1, matching(turned, profile)]], leftOut, RECOMMENDATION_COUNT);
     return best.map(perfume => catalogue.ids[perfume]);
   };
 }
@@ -65,10 +57,11 @@ function byPerfume(
   weightOf: (ids: string[]) => number,
 ): Sparse {
   return transpose(
-    buildSparse(groups.length, catalogue.ids.length, group => {
-      const ids = groups[group];
-      return new Map(positionsOf(catalogue, ids).map(perfume => [perfume, weightOf(ids)]));
-    }),
+    buildSparse(
+      groups,
+      catalogue.ids.length,
+      ids => new Map(positionsOf(catalogue, ids).map(perfume => [perfume, weightOf(ids)])),
+    ),
   );
 }
 

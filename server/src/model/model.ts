@@ -56,7 +56,7 @@ export interface Catalogue {
 
 /** What is learned from members. It holds only sums over several of them. */
 export interface Community {
-  /** The logarithm of how many like each perfume. */
+  /** Grows with the members who like a perfume, and falls with those who dismiss it. */
   likes: Float32Array;
   /** From little known among members to widely known. */
   reach: Scale;

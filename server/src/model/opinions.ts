@@ -2,6 +2,8 @@ import type { Member, Signal } from './inputs';
 import { addTo, mapRow, type Row } from './math/sparse';
 import type { Catalogue } from './model';
 
+const DISMISSED = -0.5;
+
 /** What each signal says of a perfume. Where it has several, the last in this list decides. */
 const OPINIONS: [Signal, number][] = [
   ['viewed', 0.1],
@@ -11,7 +13,7 @@ const OPINIONS: [Signal, number][] = [
   ['rated3', 0.5],
   ['rated4', 1],
   ['rated5', 1.2],
-  ['dismissed', -0.5],
+  ['dismissed', DISMISSED],
   ['rated2', -0.7],
   ['rated1', -1],
 ];
@@ -28,10 +30,17 @@ export function opinionsOf(catalogue: Catalogue, history: Member['history']): Ro
   for (const [signal, opinion] of OPINIONS) {
     positionsOf(catalogue, history[signal]).forEach(perfume => opinions.set(perfume, opinion));
   }
-  return new Map([...opinions].sort(([one], [other]) => one - other));
+  return new Map([...opinions].sort((one, other) => one[0] - other[0]));
 }
 
 export const favourable = (opinions: Row) => mapRow(opinions, opinion => Math.max(opinion, 0));
+
+/** For training: even a poor rating shows what kind of perfume a member seeks out. */
+export const tried = (opinions: Row) =>
+  mapRow(opinions, opinion => (opinion === DISMISSED ? 0 : Math.sqrt(Math.abs(opinion))));
+
+export const dismissed = (opinions: Row) =>
+  mapRow(opinions, opinion => Number(opinion === DISMISSED));
 
 export const liked = (opinions: Row) =>
   mapRow(opinions, opinion => (opinion >= LIKED_FROM ? opinion : 0));

@@ -2,7 +2,7 @@ import { fillSet, varietyRules } from './curation/rules';
 import type { Model } from './model';
 import { habit, sharedTerms } from './ranking/features';
 import { smellFeatures } from './ranking/member-features';
-import { type Query, search, table } from './ranking/search';
+import { perPerfume, type Query, search } from './ranking/search';
 
 const SIMILAR_COUNT = 12;
 const CANDIDATE_COUNT = 40;
@@ -13,9 +13,9 @@ function likenessTo(model: Model, perfume: number): Query {
   const { scent, notes } = smellFeatures(model, itself);
   return [
     [8, scent],
-    [7, notes],
+    [6, notes],
     [3, sharedTerms(model.nameWords, itself)],
-    [2.7, table(model.fame)],
+    [2.8, perPerfume(model.fame)],
     [0.7, habit(model.eras, itself)],
     [0.5, habit(model.genders, itself)],
   ];

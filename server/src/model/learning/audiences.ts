@@ -1,12 +1,22 @@
 import { blend, type Embedding, emptyEmbedding, vectorOf } from '../math/embedding';
 import { factorise } from '../math/factorise';
-import { buildSparse, mapRow, type Row, rowOf, type Sparse, transpose } from '../math/sparse';
+import { range } from '../math/numbers';
+import {
+  buildSparse,
+  mapRow,
+  type Row,
+  rowOf,
+  rowSize,
+  type Sparse,
+  transpose,
+} from '../math/sparse';
 import type { Catalogue } from '../model';
 import { QUORUM } from './voices';
 
 const SIZE = 16;
 const BRAND_SAY = 0.4;
 const BRAND_PULL = 0.7;
+const BREADTH_DISCOUNT = 0.4;
 const DOUBT = 3;
 
 /** Embeds perfumes and brands by who chooses them. A seldom chosen perfume leans on its brand. */
@@ -15,18 +25,22 @@ export function learnAudiences(
   perfumesTried: Sparse,
   brandsTried: Sparse,
 ): Embedding {
-  const { starts, height: memberCount } = perfumesTried;
   const [byPerfume, byBrand] = [perfumesTried, brandsTried].map(transpose);
   const evenOut = (members: Row, say: number) =>
     mapRow(members, (value, member) => {
-      const breadth = starts[member + 1] - starts[member];
+      const breadth = rowSize(perfumesTried, member);
       const isTelling = members.size >= QUORUM && breadth > 1;
-      return isTelling ? (say * value) / (breadth + 1) ** 0.4 / Math.sqrt(members.size + DOUBT) : 0;
+      return isTelling
+        ? (say * value) / (breadth + 1) ** BREADTH_DISCOUNT / Math.sqrt(members.size + DOUBT)
+        : 0;
     });
-  const perfumesThenBrands = buildSparse(brands.length + byBrand.height, memberCount, row =>
-    row < brands.length
-      ? evenOut(rowOf(byPerfume, row), 1)
-      : evenOut(rowOf(byBrand, row - brands.length), BRAND_SAY),
+  const perfumesThenBrands = buildSparse(
+    range(brands.length + byBrand.height),
+    perfumesTried.height,
+    row =>
+      row < brands.length
+        ? evenOut(rowOf(byPerfume, row), 1)
+        : evenOut(rowOf(byBrand, row - brands.length), BRAND_SAY),
   );
 
   const factors = factorise(perfumesThenBrands, SIZE);

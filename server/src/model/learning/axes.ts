@@ -2,9 +2,9 @@ import { AXES } from '../../../../shared/taste';
 import { foldWords } from '../../catalogue/fold';
 import { POLES } from '../evidence';
 import type { CataloguePerfume } from '../inputs';
-import { emptyEmbedding } from '../math/embedding';
+import { fromDimensions } from '../math/embedding';
 import { percentiles, sum } from '../math/numbers';
-import { predictByRidge, UNKNOWN } from '../math/ridge';
+import { isUnknown, predictByRidge, UNKNOWN } from '../math/ridge';
 import { rowOf, type Sparse } from '../math/sparse';
 import type { Catalogue } from '../model';
 import {
@@ -21,12 +21,14 @@ const SAY = {
   accords: [1.8, 1.6, 1.1, 1.4],
   notesFor: [0.35, 0.45, 1.3, 0.3],
   notesAgainst: [0.2, 0.25, 0.1, 0.3],
-  brand: [0, 0.4, 0.6, 2],
+  brand: [0, 0.4, 0.6, 3],
   name: [0.25, 0.35, 0.1, 0.15],
   concentration: [0.1, 0.05, 0, 0.3],
   age: [0.1, 0, 0, 0.5],
 };
 const BRAND_DOUBT = 5;
+const PREDICTION_PULL = 0.2;
+const NOTE_CUE_PULL = 0.3;
 
 type Known = Pick<Catalogue, 'notes' | 'noteFamilies' | 'brands' | 'brandSizes' | 'eras'>;
 
@@ -56,7 +58,7 @@ function placePerfumes(perfumes: CataloguePerfume[], known: Known, traits: Spars
   const stated = Float32Array.from(perfumes, perfume => accordCue(perfume, axis));
   const predicted = predictByRidge(traits, stated);
   const accords = stated.map((cue, at) =>
-    Number.isNaN(cue) ? predicted[at] : 0.8 * cue + 0.2 * predicted[at],
+    isUnknown(cue) ? predicted[at] : cue + PREDICTION_PULL * (predicted[at] - cue),
   );
   const brandStyles = new Float32Array(brandSizes.length);
   brands.forEach(
@@ -85,7 +87,7 @@ function placeNotes(known: Known, places: Float32Array, axis: number): number[] 
   return known.notes.terms.map((noteId, note) => {
     const holders = [...rowOf(known.notes.byTerm, note).keys()];
     const mean = sum(holders.map(perfume => places[perfume])) / (holders.length + 1);
-    return 0.7 * mean + 0.3 * noteCue(known, noteId, axis);
+    return mean + NOTE_CUE_PULL * (noteCue(known, noteId, axis) - mean);
   });
 }
 
@@ -94,14 +96,9 @@ export function learnAxes(
   known: Known,
   traits: Sparse,
 ): Pick<Catalogue, 'axes' | 'noteAxes'> {
-  const axes = emptyEmbedding(perfumes.length, AXES.length);
-  const noteAxes = emptyEmbedding(known.notes.terms.length, AXES.length);
-  for (const axis of AXES.keys()) {
-    const places = placePerfumes(perfumes, known, traits, axis);
-    places.forEach((place, perfume) => (axes.values[perfume * AXES.length + axis] = place));
-    placeNotes(known, places, axis).forEach(
-      (place, note) => (noteAxes.values[note * AXES.length + axis] = place),
-    );
-  }
-  return { axes, noteAxes };
+  const places = AXES.map((_, axis) => placePerfumes(perfumes, known, traits, axis));
+  return {
+    axes: fromDimensions(places),
+    noteAxes: fromDimensions(places.map((along, axis) => placeNotes(known, along, axis))),
+  };
 }

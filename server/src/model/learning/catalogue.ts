@@ -12,7 +12,10 @@ import { equalTerms, indexTerms, type Terms } from './terms';
 
 /** About as many perfumes as good shops stock between them. */
 const WELL_KNOWN = 3000;
-const BRAND_STRENGTH = 1;
+/** Beside 1 for an ordinary note. */
+const STRENGTH = { leadingNote: 1.4, brand: 0.5, nameWord: 0.4 };
+/** Fame counts mostly at the top: ten votes or a hundred make little difference. */
+const FAME_CURVE = 3;
 
 function isRecommendable({ noteIds, productType }: CataloguePerfume): boolean {
   return noteIds.length > 0 && !isSideProduct(productType);
@@ -37,13 +40,15 @@ function notesOf({ noteIds, topNotes, heartNotes, baseNotes }: CataloguePerfume)
   const leading = [topNotes, heartNotes, baseNotes].map(
     ([first]) => first && resolveNote(first)?.id,
   );
-  return new Map(noteIds.map(noteId => [noteId, leading.includes(noteId) ? 1.4 : 1]));
+  return new Map(
+    noteIds.map(noteId => [noteId, leading.includes(noteId) ? STRENGTH.leadingNote : 1]),
+  );
 }
 
 /** What the facts that a source leaves out are predicted from. */
 function traitsOf(perfume: CataloguePerfume): Terms {
-  const traits = notesOf(perfume).set(`brand ${perfume.brand}`, BRAND_STRENGTH);
-  nameWordsOf(perfume).forEach(word => traits.set(`word ${word}`, 0.4));
+  const traits = notesOf(perfume).set(`brand ${perfume.brand}`, STRENGTH.brand);
+  nameWordsOf(perfume).forEach(word => traits.set(`word ${word}`, STRENGTH.nameWord));
   return traits;
 }
 
@@ -51,7 +56,7 @@ function learnFame(perfumes: CataloguePerfume[]): Float32Array {
   const most = perfumes.reduce((top, { popularity }) => Math.max(top, popularity), 1);
   return Float32Array.from(
     perfumes,
-    ({ popularity }) => (Math.log1p(popularity) / Math.log1p(most)) ** 3,
+    ({ popularity }) => (Math.log1p(popularity) / Math.log1p(most)) ** FAME_CURVE,
   );
 }
 

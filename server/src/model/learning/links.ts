@@ -1,40 +1,60 @@
-import { sum } from '../math/numbers';
-import { buildSparse, type Row, rowOf, type Sparse, strongest, transpose } from '../math/sparse';
+import { addLeader, range, sum } from '../math/numbers';
+import { buildSparse, type Row, rowOf, rowSize, type Sparse, transpose } from '../math/sparse';
 import { QUORUM } from './voices';
 
-const LINKS_PER_ITEM = 50;
+/** Bounds the model's size: the more items there are to link, the fewer links each keeps. */
+const LINKS = { inAll: 1_500_000, leastPerItem: 20, mostPerItem: 200 };
+/** Exponents by which a link is discounted for a member who chooses much, and for common items. */
+const DISCOUNT = { member: 0.7, from: 0.7, to: 0.3 };
 
-/**
- * Which items the same members choose, from a row of choices for each member. A link counts for
- * less when it comes from a member who chooses much, or joins items that everyone chooses.
- */
-export function learnLinks(byMember: Sparse): Sparse {
+/** Which items the same members choose, from a row of choices for each member. */
+export function learnLinks(byMember: Sparse, leastBackers = 1): Sparse {
   const { width, starts, columns, values } = byMember;
   const byItem = transpose(byMember);
-  const totals = Array.from({ length: width }, (_, item) => sum(rowOf(byItem, item).values()));
-  const discounts = totals.map(total => total ** -0.3);
-  const strengths = new Float64Array(width);
-  const backers = new Int32Array(width);
+  const totals = range(width).map(item =>
+    rowSize(byItem, item) >= QUORUM ? sum(rowOf(byItem, item).values()) : 0,
+  );
+  const discounts = totals.map(total => total && total ** -DISCOUNT.to);
+  const votes = values.map((value, at) => value * discounts[columns[at]]);
+  const affordable = Math.floor(LINKS.inAll / totals.filter(Boolean).length);
+  const linksPerItem = Math.min(Math.max(affordable, LINKS.leastPerItem), LINKS.mostPerItem);
 
-  return buildSparse(width, width, item => {
-    const met: number[] = [];
+  // Shared by all items, and left clean by each: this is the hottest loop of training.
+  const strengths = new Float32Array(width);
+  const backers = new Int32Array(width);
+  const met = new Int32Array(width);
+
+  function tally(item: number): Int32Array {
+    let metCount = 0;
     for (const [member, value] of rowOf(byItem, item)) {
-      const say = value / (starts[member + 1] - starts[member] + 1) ** 0.7;
-      for (let at = starts[member]; at < starts[member + 1]; at++) {
-        strengths[columns[at]] += say * values[at];
-        if (backers[columns[at]]++ === 0) {
-          met.push(columns[at]);
+      const say = value / (rowSize(byMember, member) + 1) ** DISCOUNT.member;
+      for (let at = starts[member], end = starts[member + 1]; at < end; at++) {
+        const other = columns[at];
+        strengths[other] += say * votes[at];
+        if (backers[other]++ === 0) {
+          met[metCount++] = other;
         }
       }
     }
-    const links: Row = new Map();
-    const share = totals[item] ** -0.7;
-    for (const other of met) {
-      if (other !== item && backers[other] >= QUORUM) {
-        links.set(other, strengths[other] * share * discounts[other]);
+    return met.subarray(0, metCount);
+  }
+
+  function linksOf(item: number): Row {
+    const others = tally(item);
+    const best: number[] = [];
+    let floor = 0;
+    for (const other of others) {
+      if (strengths[other] > floor && other !== item && backers[other] >= leastBackers) {
+        floor = Math.max(addLeader(best, strengths, other, linksPerItem), 0);
       }
+    }
+    const share = totals[item] ** -DISCOUNT.from;
+    const links = new Map(best.map(other => [other, share * strengths[other]]));
+    for (const other of others) {
       strengths[other] = backers[other] = 0;
     }
-    return strongest(links, LINKS_PER_ITEM);
-  });
+    return links;
+  }
+
+  return buildSparse(range(width), width, item => (totals[item] > 0 ? linksOf(item) : new Map()));
 }

@@ -1,29 +1,33 @@
+import type { ScentCode } from '../../../../shared/taste';
 import { type Choice, fitChoices } from '../math/choice-fit';
-import { emptyEmbedding, vectorOf } from '../math/embedding';
+import { fromDimensions } from '../math/embedding';
 import { seededRandom } from '../math/numbers';
-import { mapRow } from '../math/sparse';
+import { buildSparse, type Row, rowOf } from '../math/sparse';
 import type { Catalogue, Model } from '../model';
 import { liked } from '../opinions';
 import { memberFeatures } from '../ranking/member-features';
-import { search, valueOf } from '../ranking/search';
+import { search, valuesOf } from '../ranking/search';
 import { DEFAULT_WEIGHTS, FEATURE_NAMES, type Weights } from '../ranking/weights';
 import { learnCommunity } from './community';
-import type { Voice } from './voices';
+import type { Voices } from './voices';
 
+const MOST_MEMBERS = 20_000;
 const LEAST_LIKES = 3;
 const LEAST_CASES = 20;
-const MOST_CASES = 2000;
+const MOST_CASES = 1500;
 /** With this many cases, the fitted weights count as much as the defaults. */
 const TRUST_IN_DEFAULTS = 50;
 const RIVALS = 100;
 
+/** A member, less one of their likes. */
+interface Case {
+  code: ScentCode | null;
+  opinions: Row;
+  hidden: number;
+}
+
 /** The hidden like among its closest rivals, and a sample that stands for all other perfumes. */
-function choiceOf(
-  model: Model,
-  { code, opinions }: Voice,
-  hidden: number,
-  random: () => number,
-): Choice {
+function choiceOf(model: Model, { code, opinions, hidden }: Case, random: () => number): Choice {
   const named = memberFeatures(model, code, opinions);
   const features = FEATURE_NAMES.map(name => named[name]);
   const known = new Set([hidden, ...opinions.keys()]);
@@ -38,10 +42,7 @@ function choiceOf(
   ).filter(perfume => !known.has(perfume) && !close.includes(perfume));
 
   const perfumes = [hidden, ...close, ...far];
-  const options = emptyEmbedding(perfumes.length, features.length);
-  perfumes.forEach((perfume, option) =>
-    vectorOf(options, option).set(features.map(feature => valueOf(feature, perfume))),
-  );
+  const options = fromDimensions(features.map(feature => valuesOf(model, feature, perfumes)));
   const counts = perfumes.map((_, option) =>
     option > close.length ? model.recommendableCount / RIVALS : 1,
   );
@@ -49,32 +50,34 @@ function choiceOf(
 }
 
 /** Hides one like of many members, learns without those, and finds the weights that recover them. */
-export function refitWeights(catalogue: Catalogue, voices: Voice[]): Weights {
+export function refitWeights(catalogue: Catalogue, voices: Voices): Weights {
   const random = seededRandom(1);
-  const cases = new Map<Voice, number>();
-  const masked = voices.map(voice => {
-    const likes = [...liked(voice.opinions).keys()].filter(
+  const codes = voices.codes.slice(0, MOST_MEMBERS);
+  const cases: Case[] = [];
+  const masked = buildSparse(codes.entries(), catalogue.ids.length, ([member, code]) => {
+    const opinions = rowOf(voices.opinions, member);
+    const likes = [...liked(opinions).keys()].filter(
       perfume => perfume < catalogue.recommendableCount,
     );
-    if (likes.length < LEAST_LIKES || cases.size === MOST_CASES) {
-      return voice;
+    if (likes.length >= LEAST_LIKES && cases.length < MOST_CASES) {
+      const hidden = likes[Math.floor(random() * likes.length)];
+      opinions.delete(hidden);
+      cases.push({ code, opinions, hidden });
     }
-    const hidden = likes[Math.floor(random() * likes.length)];
-    const rest = {
-      ...voice,
-      opinions: mapRow(voice.opinions, (opinion, perfume) => (perfume === hidden ? 0 : opinion)),
-    };
-    cases.set(rest, hidden);
-    return rest;
+    return opinions;
   });
-  if (cases.size < LEAST_CASES) {
+  if (cases.length < LEAST_CASES) {
     return DEFAULT_WEIGHTS;
   }
 
-  const model = { ...catalogue, ...learnCommunity(catalogue, masked), weights: DEFAULT_WEIGHTS };
-  const choices = [...cases].map(([voice, hidden]) => choiceOf(model, voice, hidden, random));
+  const model = {
+    ...catalogue,
+    ...learnCommunity(catalogue, { codes, opinions: masked }),
+    weights: DEFAULT_WEIGHTS,
+  };
+  const choices = cases.map(one => choiceOf(model, one, random));
   const fitted = fitChoices(choices, new Float32Array(FEATURE_NAMES.length).fill(0.5));
-  const trust = cases.size / (cases.size + TRUST_IN_DEFAULTS);
+  const trust = cases.length / (cases.length + TRUST_IN_DEFAULTS);
   const weights = { ...DEFAULT_WEIGHTS };
   // No weight may turn negative, or a reason could name something that lowered a score.
   FEATURE_NAMES.forEach(

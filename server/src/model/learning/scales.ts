@@ -1,7 +1,7 @@
 import type { GenderLean } from '../../../../shared/enums';
 import type { CataloguePerfume } from '../inputs';
 import { percentiles } from '../math/numbers';
-import { predictByRidge, UNKNOWN } from '../math/ridge';
+import { isUnknown, predictByRidge, UNKNOWN } from '../math/ridge';
 import type { Sparse } from '../math/sparse';
 import type { Scale } from '../model';
 import { equalTerms, indexTerms } from './terms';
@@ -26,9 +26,7 @@ export function learnEras(perfumes: CataloguePerfume[], traits: Sparse): Scale {
   );
   const stated = Float32Array.from(perfumes, ({ year }) => places.get(year) ?? UNKNOWN);
   return scaleOf(
-    predictByRidge(traits, stated).map((guess, at) =>
-      Number.isNaN(stated[at]) ? guess : stated[at],
-    ),
+    predictByRidge(traits, stated).map((guess, at) => (isUnknown(stated[at]) ? guess : stated[at])),
   );
 }
 
@@ -40,7 +38,7 @@ export function learnGenders(perfumes: CataloguePerfume[]): Scale {
   const stated = Float32Array.from(perfumes, ({ genderLean }) => FEMININITY[genderLean]);
   return scaleOf(
     percentiles(predictByRidge(smells, stated)).map((guess, at) =>
-      Number.isNaN(stated[at]) ? 0.5 + TRUST_IN_GUESSED_GENDER * (guess - 0.5) : stated[at],
+      isUnknown(stated[at]) ? 0.5 + TRUST_IN_GUESSED_GENDER * (guess - 0.5) : stated[at],
     ),
   );
 }

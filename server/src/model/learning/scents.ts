@@ -1,6 +1,7 @@
 import type { CataloguePerfume } from '../inputs';
-import { blend, type Embedding, emptyEmbedding, vectorOf } from '../math/embedding';
+import { blend, type Embedding, fromDimensions, vectorOf } from '../math/embedding';
 import { factorise } from '../math/factorise';
+import { range } from '../math/numbers';
 import { predictByRidge, UNKNOWN } from '../math/ridge';
 import type { Sparse } from '../math/sparse';
 import { indexTerms, rankedTerms } from './terms';
@@ -18,15 +19,13 @@ export function learnScents(perfumes: CataloguePerfume[], traits: Sparse): Embed
   );
   const scents = factorise(indexTerms(described, rankedTerms).byPerfume, SIZE);
 
-  const predicted = emptyEmbedding(perfumes.length, SIZE);
-  for (let index = 0; index < SIZE; index++) {
-    const targets = Float32Array.from(described, (terms, perfume) =>
+  const statedAlong = (index: number) =>
+    Float32Array.from(described, (terms, perfume) =>
       terms.length > 0 ? scents.values[perfume * SIZE + index] : UNKNOWN,
     );
-    predictByRidge(traits, targets).forEach(
-      (value, perfume) => (predicted.values[perfume * SIZE + index] = value),
-    );
-  }
+  const predicted = fromDimensions(
+    range(SIZE).map(index => predictByRidge(traits, statedAlong(index))),
+  );
 
   for (const perfume of perfumes.keys()) {
     const scent = vectorOf(scents, perfume);

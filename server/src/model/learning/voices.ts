@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { type ScentCode, scentCodeOf } from '../../../../shared/taste';
 import type { Member } from '../inputs';
-import { type Row, strongest } from '../math/sparse';
+import { buildSparse, rowOf, rowSize, type Sparse, strongest } from '../math/sparse';
 import type { Catalogue } from '../model';
 import { opinionsOf } from '../opinions';
 
@@ -10,22 +10,30 @@ const MOST_OPINIONS = 300;
 /** Nothing is learned from fewer members than this, so nobody moves others' lists alone. */
 export const QUORUM = 2;
 
-/** A member as training sees them. */
-export interface Voice {
-  code: ScentCode | null;
-  opinions: Row;
+/** The members as training sees them: for each a code, and a row of opinions. */
+export interface Voices {
+  codes: (ScentCode | null)[];
+  opinions: Sparse;
 }
 
 /** In a shuffled order that follows from the opinions alone. */
-export function voicesOf(catalogue: Catalogue, members: Iterable<Member>): Voice[] {
-  return Array.from(members, ({ axisScores, history }) => {
+export function voicesOf(catalogue: Catalogue, members: Iterable<Member>): Voices {
+  const labels: { row: number; code: ScentCode | null; digest: string }[] = [];
+  const asGiven = buildSparse(members, catalogue.ids.length, ({ axisScores, history }) => {
     const code = axisScores && scentCodeOf(axisScores);
     const opinions = strongest(opinionsOf(catalogue, history), MOST_OPINIONS);
-    const digest = createHash('sha256')
-      .update(JSON.stringify([code, ...opinions]))
-      .digest('base64');
-    return { code, opinions, digest };
-  })
-    .filter(({ opinions }) => opinions.size > 0)
+    labels.push({
+      row: labels.length,
+      code,
+      digest: hash('sha256', JSON.stringify([code, ...opinions])),
+    });
+    return opinions;
+  });
+  const shuffled = labels
+    .filter(({ row }) => rowSize(asGiven, row) > 0)
     .sort((one, other) => (one.digest < other.digest ? -1 : 1));
+  return {
+    codes: shuffled.map(({ code }) => code),
+    opinions: buildSparse(shuffled, asGiven.width, ({ row }) => rowOf(asGiven, row)),
+  };
 }

@@ -10,6 +10,12 @@ export function emptyEmbedding(count: number, size: number): Embedding {
   return { size, values: new Float32Array(count * size) };
 }
 
+/** From one list of all items' values for each dimension. */
+export function fromDimensions(dimensions: ArrayLike<number>[]): Embedding {
+  const { size, values } = emptyEmbedding(dimensions[0].length, dimensions.length);
+  return { size, values: values.map((_, at) => dimensions[at % size][Math.floor(at / size)]) };
+}
+
 /** A view: writing to it changes the embedding. */
 export function vectorOf({ size, values }: Embedding, item: number): Float32Array {
   return values.subarray(item * size, (item + 1) * size);

@@ -3,7 +3,7 @@ import { dot, type Embedding, emptyEmbedding } from './embedding';
 import { seededRandom } from './numbers';
 import { type Sparse, transpose } from './sparse';
 
-const ROUNDS = 10;
+const ROUNDS = 6;
 const NEGLIGIBLE = 1e-8;
 
 function multiply({ height, starts, columns, values }: Sparse, other: Embedding): Embedding {
@@ -11,7 +11,8 @@ function multiply({ height, starts, columns, values }: Sparse, other: Embedding)
   const products = new Float32Array(height * size);
   for (let row = 0; row < height; row++) {
     for (let at = starts[row]; at < starts[row + 1]; at++) {
-      const [value, from] = [values[at], columns[at] * size];
+      const value = values[at];
+      const from = columns[at] * size;
       for (let index = 0; index < size; index++) {
         products[row * size + index] += value * factors[from + index];
       }

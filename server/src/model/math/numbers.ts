@@ -36,3 +36,23 @@ export function rankBy<T>(items: Iterable<T>, scoreOf: (item: T) => number): T[]
     .sort((one, other) => other.score - one.score)
     .map(({ item }) => item);
 }
+
+/**
+ * Puts an item in its place among at most `count` leaders, best first, and returns the score that
+ * the next must beat to join them.
+ */
+export function addLeader(
+  leaders: number[],
+  scores: Float32Array,
+  item: number,
+  count: number,
+): number {
+  let place = Math.min(leaders.length, count - 1);
+  for (; place > 0 && scores[leaders[place - 1]] < scores[item]; place--) {
+    leaders[place] = leaders[place - 1];
+  }
+  leaders[place] = item;
+  return leaders.length === count ? scores[leaders[count - 1]] : -Infinity;
+}
+
+export const range = (count: number) => Array.from({ length: count }, (_, index) => index);

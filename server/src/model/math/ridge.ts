@@ -6,6 +6,7 @@ const PENALTY = 2;
 
 /** Stands for a target that is to be predicted, not learned from. */
 export const UNKNOWN = NaN;
+export const isUnknown = Number.isNaN;
 
 /**
  * Fits a ridge regression to the known targets by coordinate descent, and predicts them all.
@@ -13,7 +14,7 @@ export const UNKNOWN = NaN;
  */
 export function predictByRidge(terms: Sparse, targets: Float32Array): Float32Array {
   const { height, starts, columns, values } = terms;
-  const known = targets.filter(target => !Number.isNaN(target));
+  const known = targets.filter(target => !isUnknown(target));
   const predictions = new Float32Array(targets.length).fill(sum(known) / (known.length || 1));
   const coefficients = new Float64Array(height);
 
@@ -23,7 +24,7 @@ export function predictByRidge(terms: Sparse, targets: Float32Array): Float32Arr
       let curvature = PENALTY;
       for (let at = starts[term]; at < starts[term + 1]; at++) {
         const error = targets[columns[at]] - predictions[columns[at]];
-        if (!Number.isNaN(error)) {
+        if (!isUnknown(error)) {
           slope += values[at] * error;
           curvature += values[at] * values[at];
         }

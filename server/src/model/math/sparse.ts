@@ -1,3 +1,5 @@
+import { range } from './numbers';
+
 /** A sparse vector: position → value. */
 export type Row = Map<number, number>;
 
@@ -10,25 +12,27 @@ export interface Sparse {
   values: Float32Array;
 }
 
-export function buildSparse(height: number, width: number, rowAt: (row: number) => Row): Sparse {
-  const starts = new Int32Array(height + 1);
+export function buildSparse<T>(items: Iterable<T>, width: number, toRow: (item: T) => Row): Sparse {
+  const starts = [0];
   const columns: number[] = [];
   const values: number[] = [];
-  for (let row = 0; row < height; row++) {
-    rowAt(row).forEach((value, column) => {
+  for (const item of items) {
+    toRow(item).forEach((value, column) => {
       columns.push(column);
       values.push(value);
     });
-    starts[row + 1] = columns.length;
+    starts.push(columns.length);
   }
   return {
-    height,
+    height: starts.length - 1,
     width,
-    starts,
+    starts: new Int32Array(starts),
     columns: new Int32Array(columns),
     values: new Float32Array(values),
   };
 }
+
+export const rowSize = ({ starts }: Sparse, row: number) => starts[row + 1] - starts[row];
 
 export function rowOf({ starts, columns, values }: Sparse, row: number): Row {
   const entries: Row = new Map();
@@ -36,6 +40,14 @@ export function rowOf({ starts, columns, values }: Sparse, row: number): Row {
     entries.set(columns[at], values[at]);
   }
   return entries;
+}
+
+export function mapRows(
+  matrix: Sparse,
+  change: (entries: Row) => Row,
+  width = matrix.width,
+): Sparse {
+  return buildSparse(range(matrix.height), width, row => change(rowOf(matrix, row)));
 }
 
 export function transpose({ height, width, starts, columns, values }: Sparse): Sparse {
@@ -62,11 +74,11 @@ export function transpose({ height, width, starts, columns, values }: Sparse): S
 }
 
 /** The weighted sum of some rows. */
-export function sumRows({ width, starts, columns, values }: Sparse, rows: Row): Float32Array {
-  const sums = new Float32Array(width);
+export function sumRows({ starts, columns, values }: Sparse, rows: Row): Row {
+  const sums: Row = new Map();
   for (const [row, weight] of rows) {
-    for (let at = starts[row], end = starts[row + 1]; at < end; at++) {
-      sums[columns[at]] += weight * values[at];
+    for (let at = starts[row]; at < starts[row + 1]; at++) {
+      addTo(sums, columns[at], weight * values[at]);
     }
   }
   return sums;
@@ -95,6 +107,6 @@ export function unitRow(row: Row): Row {
 
 /** The entries that lie furthest from zero, strongest first. */
 export function strongest(entries: Iterable<[number, number]>, count: number): Row {
-  const sorted = [...entries].sort(([, one], [, other]) => Math.abs(other) - Math.abs(one));
+  const sorted = [...entries].sort((one, other) => Math.abs(other[1]) - Math.abs(one[1]));
   return new Map(sorted.slice(0, count));
 }

@@ -1,29 +1,30 @@
 import { NOTE_FAMILIES } from '../../../../shared/enums';
 import { AXES, axisLean, type AxisScores, topFamiliesOf } from '../../../../shared/taste';
 import type { Catalogue } from '../model';
-import { type Query, table } from './search';
+import { perGroup } from './features';
+import type { Query, Scorer } from './search';
 
 // Never refitted: whatever other members do, the test must decide a newcomer's list.
-const AXES_WEIGHT = 4;
+const AXES_WEIGHT = 6;
 const FAMILY_WEIGHT = 0.5;
 
 /** From -1 to 1, in the order of `AXES`. */
 export const leansOf = (scores: AxisScores) =>
   Float32Array.from(AXES, axis => axisLean(scores[axis]));
 
-function nearnessOnAxes(
-  { axes, recommendableCount }: Catalogue,
-  leans: Float32Array,
-): Float32Array {
-  const { size, values } = axes;
-  const nearness = new Float32Array(recommendableCount);
-  leans.forEach((lean, axis) => {
-    for (let perfume = 0; perfume < nearness.length; perfume++) {
-      const gap = values[perfume * size + axis] - lean;
-      nearness[perfume] -= gap * gap;
+const square = (value: number) => value * value;
+
+function nearnessOnAxes({ axes: { size, values } }: Catalogue, [a, b, c, d]: Float32Array): Scorer {
+  return (scores, weight) => {
+    for (let perfume = 0, at = 0; perfume < scores.length; perfume++, at += size) {
+      const distance =
+        square(values[at] - a) +
+        square(values[at + 1] - b) +
+        square(values[at + 2] - c) +
+        square(values[at + 3] - d);
+      scores[perfume] -= weight * distance;
     }
-  });
-  return nearness;
+  };
 }
 
 /** Perfumes that lie where the answers do, led by a family on the member's card. */
@@ -31,7 +32,7 @@ export function answersQuery(catalogue: Catalogue, scores: AxisScores): Query {
   const topFamilies = topFamiliesOf(scores);
   const isOnCard = Float32Array.from(NOTE_FAMILIES, family => Number(topFamilies.includes(family)));
   return [
-    [AXES_WEIGHT, table(nearnessOnAxes(catalogue, leansOf(scores)))],
-    [FAMILY_WEIGHT, table(isOnCard, catalogue.leadFamilies)],
+    [AXES_WEIGHT, nearnessOnAxes(catalogue, leansOf(scores))],
+    [FAMILY_WEIGHT, perGroup(catalogue.leadFamilies, isOnCard)],
   ];
 }

@@ -1,12 +1,51 @@
 import { directionOf, type Embedding } from '../math/embedding';
 import { sum } from '../math/numbers';
-import { addTo, type Row, rowOf, type Sparse, strongest, sumRows, unitRow } from '../math/sparse';
+import { addTo, mapRow, type Row, type Sparse, strongest, sumRows, unitRow } from '../math/sparse';
 import type { Scale, TermIndex } from '../model';
-import { type Feature, table } from './search';
+import type { Feature, Scorer } from './search';
 
-const TERMS_IN_PROFILE = 20;
+const TERMS_IN_PROFILE = 14;
+const LINK_GAIN = 150;
+const LINK_DISCOUNT = 0.7;
 const BAND_BLUR = 2;
+/** A habit shows only against this many imagined perfumes, spread as the catalogue is. */
 const DOUBT = 4;
+
+/** A value for each of the groups, such as brands, that perfumes are in. */
+export function perGroup(groups: Int32Array, values: Float32Array): Scorer {
+  const isTelling = values.some(Boolean);
+  return (scores, weight) => {
+    const count = isTelling ? scores.length : 0;
+    for (let perfume = 0; perfume < count; perfume++) {
+      scores[perfume] += weight * values[groups[perfume]];
+    }
+  };
+}
+
+export function forSome(values: Row): Scorer {
+  return (scores, weight) =>
+    values.forEach((value, perfume) => {
+      if (perfume < scores.length) {
+        scores[perfume] += weight * value;
+      }
+    });
+}
+
+/** The product of each perfume's terms with a profile, by way of the perfumes that have them. */
+export function matching({ starts, columns, values }: Sparse, profile: Row): Scorer {
+  return (scores, weight) => {
+    for (const [term, strength] of profile) {
+      const factor = weight * strength;
+      for (
+        let at = starts[term], end = starts[term + 1];
+        at < end && columns[at] < scores.length;
+        at++
+      ) {
+        scores[columns[at]] += factor * values[at];
+      }
+    }
+  };
+}
 
 export function closeness(embedding: Embedding, perfumes: Row): Feature {
   return { embedding, direction: directionOf(embedding, perfumes) };
@@ -14,15 +53,11 @@ export function closeness(embedding: Embedding, perfumes: Row): Feature {
 
 /** The terms that weigh most among some perfumes. */
 export function termProfile({ byPerfume }: TermIndex, perfumes: Row): Row {
-  const totals: Row = new Map();
-  for (const [perfume, weight] of perfumes) {
-    rowOf(byPerfume, perfume).forEach((value, term) => addTo(totals, term, weight * value));
-  }
-  return unitRow(strongest(totals, TERMS_IN_PROFILE));
+  return unitRow(strongest(sumRows(byPerfume, perfumes), TERMS_IN_PROFILE));
 }
 
 export function sharedTerms(index: TermIndex, perfumes: Row): Feature {
-  return table(sumRows(index.byTerm, termProfile(index, perfumes)));
+  return matching(index.byTerm, termProfile(index, perfumes));
 }
 
 /** How much likelier each part of a scale is among some perfumes than in the whole catalogue. */
@@ -36,20 +71,14 @@ export function habit({ bands, shares }: Scale, perfumes: Row): Feature {
     nearness.forEach((near, other) => (lifts[other] += (weight * near) / usual));
   }
   const total = sum(chosen.values()) + DOUBT;
-  return table(
-    lifts.map(lift => Math.log(lift / total)),
+  return perGroup(
     bands,
+    lifts.map(lift => Math.log(lift / total)),
   );
 }
 
-/** How strongly each item is linked to the chosen ones, with diminishing returns. */
-export function linkedTo(links: Sparse, chosen: Row, gain: number): Float32Array {
-  const strengths = sumRows(links, chosen);
-  const scale = gain / sum(chosen.values()) ** 0.7;
-  for (let item = 0; item < strengths.length; item++) {
-    if (strengths[item] > 0) {
-      strengths[item] = Math.log1p(scale * strengths[item]);
-    }
-  }
-  return strengths;
+/** How strongly other items are linked to the chosen ones, with diminishing returns. */
+export function linkedTo(links: Sparse, chosen: Row): Row {
+  const scale = LINK_GAIN / sum(chosen.values()) ** LINK_DISCOUNT;
+  return mapRow(sumRows(links, chosen), strength => Math.log1p(scale * strength));
 }

@@ -1,12 +1,9 @@
 import { dot, type Embedding } from '../math/embedding';
-import { sum } from '../math/numbers';
+import { addLeader, rankBy, sum } from '../math/numbers';
 import type { Catalogue } from '../model';
 
-/** A value for each perfume, or for each of the groups that perfumes are in. */
-export interface Table {
-  values: Float32Array;
-  groups: Int32Array | null;
-}
+/** Adds a value for each perfume, times a weight, to its score. */
+export type Scorer = (scores: Float32Array, weight: number) => void;
 
 /** The cosine of each perfume with a direction. */
 interface Cosine {
@@ -14,43 +11,48 @@ interface Cosine {
   direction: Float32Array;
 }
 
-export type Feature = Table | Cosine;
+export type Feature = Scorer | Cosine;
 
 /** A perfume's score is the weighted sum of these features. */
 export type Query = [weight: number, feature: Feature][];
 
-export function table(values: Float32Array, groups: Int32Array | null = null): Table {
-  return { values, groups };
-}
-
-export function valueOf(feature: Feature, perfume: number): number {
-  return 'values' in feature
-    ? feature.values[feature.groups ? feature.groups[perfume] : perfume]
-    : dot(feature.embedding, perfume, feature.direction);
-}
-
-function addTable(scores: Float32Array, weight: number, { values, groups }: Table): void {
-  for (let perfume = 0; perfume < scores.length; perfume++) {
-    scores[perfume] += weight * values[groups ? groups[perfume] : perfume];
-  }
-}
-
-function sumTables({ recommendableCount }: Catalogue, query: Query): Float32Array {
+function runScorers({ recommendableCount }: Catalogue, query: Query): Float32Array {
   const scores = new Float32Array(recommendableCount);
   for (const [weight, feature] of query) {
-    if ('values' in feature) {
-      addTable(scores, weight, feature);
+    if (typeof feature === 'function') {
+      feature(scores, weight);
     }
   }
   return scores;
 }
 
-const cosinesOf = (query: Query) =>
-  query.filter(([, feature]) => 'direction' in feature && feature.direction.some(Boolean));
+function cosinesOf(query: Query) {
+  const cosines = query.flatMap(([weight, feature]) =>
+    typeof feature !== 'function' && feature.direction.some(Boolean) ? { weight, ...feature } : [],
+  );
+  return rankBy(cosines, ({ weight }) => weight);
+}
 
-/** The same query with its tables summed, for use in several searches. */
+export function perPerfume(values: Float32Array): Scorer {
+  return (scores, weight) => {
+    for (let perfume = 0; perfume < scores.length; perfume++) {
+      scores[perfume] += weight * values[perfume];
+    }
+  };
+}
+
+/** The same query with its scorers run once, for use in several searches. */
 export function condense(catalogue: Catalogue, query: Query): Query {
-  return [[1, table(sumTables(catalogue, query))], ...cosinesOf(query)];
+  const cosines = query.filter(([, feature]) => typeof feature !== 'function');
+  return [[1, perPerfume(runScorers(catalogue, query))], ...cosines];
+}
+
+export function valuesOf(catalogue: Catalogue, feature: Feature, perfumes: number[]): number[] {
+  if (typeof feature !== 'function') {
+    return perfumes.map(perfume => dot(feature.embedding, perfume, feature.direction));
+  }
+  const scores = runScorers(catalogue, [[1, feature]]);
+  return perfumes.map(perfume => scores[perfume]);
 }
 
 /**
@@ -63,33 +65,27 @@ export function search(
   excluded: Iterable<number>,
   count: number,
 ): number[] {
-  const scores = sumTables(catalogue, query);
+  const scores = runScorers(catalogue, query);
   for (const perfume of excluded) {
-    scores.fill(-Infinity, perfume, perfume + 1);
+    if (perfume < scores.length) {
+      scores[perfume] = -Infinity;
+    }
   }
-  const cosines = cosinesOf(query).sort(([one], [other]) => other - one);
-  const headroom = sum(cosines.map(([weight]) => weight));
+  const cosines = cosinesOf(query);
+  const headroom = sum(cosines.map(({ weight }) => weight));
   const best: number[] = [];
   let floor = -Infinity;
 
   for (let perfume = 0; perfume < scores.length; perfume++) {
     let ceiling = scores[perfume] + headroom;
     for (let index = 0; index < cosines.length && ceiling > floor; index++) {
-      ceiling -= cosines[index][0] * (1 - valueOf(cosines[index][1], perfume));
+      const { weight, embedding, direction } = cosines[index];
+      ceiling -= weight * (1 - dot(embedding, perfume, direction));
     }
     if (ceiling > floor) {
       scores[perfume] = ceiling;
-      insert(best, scores, perfume, count);
-      floor = best.length === count ? scores[best[count - 1]] : floor;
+      floor = addLeader(best, scores, perfume, count);
     }
   }
   return best;
-}
-
-function insert(best: number[], scores: Float32Array, perfume: number, count: number): void {
-  let place = Math.min(best.length, count - 1);
-  for (; place > 0 && scores[best[place - 1]] < scores[perfume]; place--) {
-    best[place] = best[place - 1];
-  }
-  best[place] = perfume;
 }

@@ -5,15 +5,17 @@ import type { Model } from '../model';
 import { favourable } from '../opinions';
 import type { Taste } from '../taste';
 import { answersQuery } from './answers';
+import { forSome } from './features';
 import { interestsOf } from './interests';
 import { memberFeatures, smellFeatures } from './member-features';
-import { condense, type Query, table } from './search';
+import { condense, perPerfume, type Query } from './search';
 import { FEATURE_NAMES } from './weights';
 
-/** The answers count as much as this many owned perfumes. */
-const ANSWERS_SHARE = 2;
+/** An interest's share grows ever more slowly, from 1 for one owned perfume. */
+const SHARE_CURVE = 0.7;
+const ANSWERS_SHARE = 1.6;
 /** How much the answers, and the smell of the whole history, count on every side of a taste. */
-const ANSWERS_UNDERTONE = 0.03;
+const ANSWERS_UNDERTONE = 0.025;
 const SMELL_UNDERTONE = 0.2;
 const DISCONTINUED_WEIGHT = -0.7;
 /** Shelved perfumes are nearest to themselves, and would crowd out all that is new. */
@@ -36,12 +38,10 @@ function commonQuery(model: Model, { axisScores, opinions, shelved }: Taste): Qu
     scent: SMELL_UNDERTONE * scent,
     notes: SMELL_UNDERTONE * notes,
   };
-  const isShelved = new Float32Array(model.ids.length);
-  shelved.forEach(perfume => (isShelved[perfume] = 1));
   return [
     ...FEATURE_NAMES.map((name): Query[number] => [weights[name], features[name]]),
-    [DISCONTINUED_WEIGHT, table(model.discontinued)],
-    [SHELVED_WEIGHT, table(isShelved)],
+    [DISCONTINUED_WEIGHT, perPerfume(model.discontinued)],
+    [SHELVED_WEIGHT, forSome(new Map(Array.from(shelved, perfume => [perfume, 1])))],
   ];
 }
 
@@ -64,9 +64,9 @@ export function sidesOf(model: Model, taste: Taste): Side[] {
   ]);
   const sides = interestsOf(model, favourable(taste.opinions)).map(interest => ({
     query: [...common, ...interestQuery(model, interest)],
-    share: sum(interest.values()) ** 0.7,
+    share: sum(interest.values()) ** SHARE_CURVE,
   }));
   return taste.axisScores
-    ? [{ query: [...common, ...answers], share: ANSWERS_SHARE ** 0.7 }, ...sides]
+    ? [{ query: [...common, ...answers], share: ANSWERS_SHARE }, ...sides]
     : sides;
 }

@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { scentCodeOf, topFamiliesOf } from '../../../../shared/taste';
+import { anyMember, picksFor, readStarterPerfumes, train } from '../../../../test/server/model';
+import { POLES } from '../evidence';
+import { vectorOf } from '../math/embedding';
+
+let perfumes, crowd, model;
+beforeAll(async () => {
+  perfumes = await readStarterPerfumes();
+  crowd = fc.sample(anyMember(perfumes), { seed: 2, numRuns: 300 });
+  model = train(perfumes, crowd);
+});
+
+const find = id => perfumes.find(perfume => perfume.id === id);
+const did = ({ history }, id, ...signals) => signals.some(signal => history[signal]?.includes(id));
+const likes = (someone, id) =>
+  did(someone, id, 'owned', 'wishlist', 'rated4', 'rated5') &&
+  !did(someone, id, 'dismissed', 'rated1', 'rated2', 'rated3');
+
+const CLAIMS = {
+  answer({ pole }, perfume, { axisScores }) {
+    const axis = POLES.findIndex(poles => poles.includes(pole));
+    const place = vectorOf(model.axes, model.positions.get(perfume.id))[axis];
+    expect(scentCodeOf(axisScores)[axis]).toBe(pole[0].toUpperCase());
+    expect(POLES[axis][place > 0 ? 1 : 0]).toBe(pole);
+  },
+  family({ family, noteIds }, perfume, { axisScores }) {
+    expect(topFamiliesOf(axisScores)).toContain(family);
+    expect(perfume.families[0]).toBe(family);
+    noteIds.forEach(id => expect(model.noteFamilies.get(id)).toBe(family));
+  },
+  sharedNotes({ favourite, noteIds, addedNoteId }, perfume) {
+    const itsNotes = find(favourite.perfumeId).noteIds;
+    expect(itsNotes).toEqual(expect.arrayContaining(noteIds));
+    expect(itsNotes).not.toContain(addedNoteId);
+    expect([null, ...perfume.noteIds]).toContain(addedNoteId);
+  },
+  sameBrand({ favourite }, perfume) {
+    expect(find(favourite.perfumeId).brand).toBe(perfume.brand);
+  },
+  likedTogether({ favourite }, { id }) {
+    const fans = crowd.filter(other => likes(other, id) && likes(other, favourite.perfumeId));
+    expect(fans.length).toBeGreaterThan(1);
+  },
+  likeMinded(_, { id }, { axisScores }) {
+    const fans = crowd.filter(
+      other => likes(other, id) && scentCodeOf(other.axisScores) === scentCodeOf(axisScores),
+    );
+    expect(fans.length).toBeGreaterThan(1);
+  },
+};
+
+test('every claim of every reason is true of the data', () => {
+  const kindsSeen = new Set();
+  fc.assert(
+    fc.property(anyMember(perfumes), someone => {
+      for (const { perfumeId, evidence } of picksFor(model, someone)) {
+        const { kind, noteIds, favourite } = evidence;
+        kindsSeen.add(kind);
+        expect([1, 2]).toContain(new Set(noteIds).size);
+        expect(find(perfumeId).noteIds).toEqual(expect.arrayContaining(noteIds));
+        if (favourite) {
+          const signals = favourite.relation === 'owned' ? ['owned'] : ['rated4', 'rated5'];
+          expect(did(someone, favourite.perfumeId, ...signals)).toBe(true);
+          expect(likes(someone, favourite.perfumeId)).toBe(true);
+        }
+        CLAIMS[kind]?.(evidence, find(perfumeId), someone);
+      }
+    }),
+    { seed: 1, numRuns: 150 },
+  );
+  expect([...kindsSeen]).toEqual(expect.arrayContaining(Object.keys(CLAIMS)));
+});
+
+test('no set gives the same reason twice', () => {
+  fc.assert(
+    fc.property(anyMember(perfumes), someone => {
+      const reasons = picksFor(model, someone).map(({ evidence }) => JSON.stringify(evidence));
+      expect(new Set(reasons).size).toBe(12);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});

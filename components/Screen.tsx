@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { Key, PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
@@ -13,6 +13,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False where the content is a list that scrolls by itself. */
   scroll?: boolean;
+  /** When it changes, the content is mounted anew and shown from its top. */
+  contentKey?: Key;
   onRefresh?(): Promise<unknown>;
 }
 
@@ -20,6 +22,7 @@ export default function Screen({
   header,
   footer,
   scroll = true,
+  contentKey,
   onRefresh,
   children,
   ...headerProps
@@ -37,6 +40,7 @@ export default function Screen({
         {header ?? <ScreenHeader {...headerProps} />}
         {scroll ? (
           <ScrollView
+            key={contentKey}
             automaticallyAdjustKeyboardInsets={scrollsToField}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

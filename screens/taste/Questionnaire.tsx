@@ -13,10 +13,9 @@ export default function Questionnaire({ draft }: { draft: TestDraft }) {
     navigation.dispatch(StackActions.popTo('TestResult')),
   );
   return (
-    <Screen header={<TestProgress number={Math.min(step + 1, QUESTION_COUNT)} />}>
+    <Screen contentKey={step} header={<TestProgress number={Math.min(step + 1, QUESTION_COUNT)} />}>
       {step < QUESTION_COUNT ? (
         <QuestionStep
-          key={step}
           index={step}
           chosen={draft.answers[step]}
           locked={isLocked}

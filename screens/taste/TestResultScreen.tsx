@@ -20,7 +20,7 @@ export default function TestResultScreen() {
   return (
     <>
       {data && <CardForCapture ref={cardToShare} result={data} />}
-      <Screen key={data?.scentCode} title={t('taste.result.title')}>
+      <Screen contentKey={data?.scentCode} title={t('taste.result.title')}>
         <QueryView
           query={{ data, error, refetch }}
           skeleton={<Skeleton className="aspect-[9/14]" />}

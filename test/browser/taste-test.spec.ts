@@ -95,3 +95,17 @@ test('both options of every question fit the smallest phone', async ({ app, api,
     await answerQuestions(page, 'A');
   }
 });
+
+test('where a question has to scroll, the next one starts from its top', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.open(await api.signUp());
+  await openTest(app);
+  await page.setViewportSize({ width: 320, height: 300 });
+
+  await answerQuestions(page, 'B');
+
+  await expect(app.text('Where would you go for a long walk?')).toBeInViewport();
+});

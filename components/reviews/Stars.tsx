@@ -13,7 +13,7 @@ export default function Stars({ rating }: { rating: number }) {
       className="flex-row gap-0.5"
     >
       {STAR_VALUES.map(value => (
-        <StarIcon key={value} size={16} filled={value <= Math.round(rating)} />
+        <StarIcon key={value} size={16} value={value} rating={rating} />
       ))}
     </View>
   );

@@ -55,7 +55,11 @@ export default function ProfileView({ userId }: { userId: string }) {
               ) : (
                 <FollowButton profile={profile} />
               )}
-              {profile.scentCode && <ScentCard result={profile} />}
+              {profile.scentCode && (
+                <View className="w-full max-w-[280px] self-center">
+                  <ScentCard result={profile} />
+                </View>
+              )}
               <SegmentedTabs
                 options={PROFILE_LISTS}
                 value={list}

@@ -14,7 +14,7 @@ export default function RatingInput({ value, onChange, invalid }: RatingInputPro
   const { t } = useTranslation();
   const label = t('community.review.rating');
   return (
-    <View className="gap-1">
+    <View className="gap-1 pt-3">
       <StyledText variant="label">{label}</StyledText>
       <View role="radiogroup" aria-label={label} className="-ml-1.5 flex-row">
         {STAR_VALUES.map(count => (
@@ -26,7 +26,7 @@ export default function RatingInput({ value, onChange, invalid }: RatingInputPro
             onPress={() => onChange(count)}
             className="h-12 w-12 items-center justify-center active:opacity-70"
           >
-            <StarIcon size={36} filled={count <= (value ?? 0)} />
+            <StarIcon size={36} value={count} rating={value ?? 0} />
           </Pressable>
         ))}
       </View>

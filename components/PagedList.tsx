@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, View } from 'react-native';
 import { useBottomClearance } from '../hooks/useBottomClearance';
@@ -13,14 +13,15 @@ import Skeleton from './Skeleton';
 
 const CONTENT = { flexGrow: 1, paddingHorizontal: 20 };
 
-interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'renderItem' | 'extraData'> {
+interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'renderItem'> {
   query: PagedQuery<Item>;
   keyOf(item: Item): string;
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
   skeleton?: ReactNode;
-  ref?: Ref<FlatList<Item>>;
+  /** For a pull, where the header has data of its own to fetch. */
+  onRefresh?(): Promise<unknown>;
 }
 
 const Gap = () => <View className="h-3" />;
@@ -47,11 +48,12 @@ export default function PagedList<Item>({
   empty,
   header,
   skeleton,
+  onRefresh = query.refetch,
   ...list
 }: PagedListProps<Item>) {
   const isOnline = useOnline();
   const clearance = useBottomClearance();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(onRefresh);
   // A row added between two requests pushes another onto the next page as well.
   const items = [...new Map(query.data?.map(item => [keyOf(item), item])).values()];
 

@@ -38,7 +38,7 @@ body {
   }
 
   #app,
-  body > div > div {
+  [aria-modal] {
     overflow: hidden;
     border-radius: 32px;
   }

@@ -55,7 +55,7 @@ test('a guest’s choice of language holds after a restart', async () => {
 test.each([
   ['member', 0],
   ['moderator', 1],
-])('a %s has %i ways into Admin', async (role, count) => {
+])('only a moderator is offered Admin: %s', async (role, count) => {
   await inSettings({ account: { ...account, role } });
 
   expect(screen.queryAllByRole('button', { name: 'Admin' })).toHaveLength(count);

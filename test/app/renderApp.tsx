@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../App';
 import { DEVICE_KEYS } from '../../services/storage';
+import { stopCacheTimers } from './cacheTimers';
 import { tokensFor } from './members';
 import { memoryDevice } from './memoryDevice';
 import { API_URL, pageOf, refusal, scriptApi } from './scriptedApi';
@@ -34,14 +35,15 @@ export async function renderApp({ account, answers, device = memoryDevice(), adS
     device,
     async relaunch() {
       screen.unmount();
+      stopCacheTimers();
       await launch();
     },
   };
 }
 
 export async function press(name, role = 'button') {
-  const target = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(target));
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
+  await act(async () => {});
 }
 
 export async function fill(label, text) {

@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { stopCacheTimers } from './cacheTimers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -20,20 +21,8 @@ notifyManager.setNotifyFunction(notify =>
   global.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
 );
 
-// The cache's timers run for days, and its last save would land in the next test.
-const timers = [];
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delay) => {
-    timers.push(setTimeout(run, delay).unref());
-    return timers.at(-1);
-  },
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
-
 beforeEach(async () => {
-  timers.splice(0).forEach(clearTimeout);
+  stopCacheTimers();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

@@ -1,5 +1,6 @@
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import type { Language } from '../../../shared/enums';
+import { BackgroundWork } from '../common/background-work';
 import { createWording } from '../common/language';
 import { MailService } from '../mail/mail.service';
 import { Settings } from '../settings';
@@ -40,13 +41,13 @@ type Outcome = LedgerEntry & { receiptKey: string; erased: boolean };
 
 /** A slow mail server delays a shutdown, since the address is stored nowhere, but never a member. */
 @Injectable()
-export class ConfirmationMail implements OnApplicationShutdown {
-  private readonly sending = new Set<Promise<unknown>>();
-
+export class ConfirmationMail extends BackgroundWork {
   constructor(
     private readonly mail: MailService,
     private readonly settings: Settings,
-  ) {}
+  ) {
+    super();
+  }
 
   send(to: string, language: Language, { erased, erasePostsNow, at, receiptKey }: Outcome): void {
     const state = erased ? 'erased' : 'pending';
@@ -58,13 +59,6 @@ export class ConfirmationMail implements OnApplicationShutdown {
       word(language, 'closing'),
     ];
     const subject = word(language, `${state}Subject`);
-    const sent = this.mail
-      .trySend({ to, subject, text: `${paragraphs.join('\n\n')}\n` })
-      .finally(() => this.sending.delete(sent));
-    this.sending.add(sent);
-  }
-
-  async onApplicationShutdown(): Promise<void> {
-    await Promise.all(this.sending);
+    this.track(this.mail.trySend({ to, subject, text: `${paragraphs.join('\n\n')}\n` }));
   }
 }

@@ -73,6 +73,7 @@ export class DeletionService {
     return entry && statusOf('pending', entry);
   }
 
+  /** A key that the database knows is never written again, even if the ledger has lost it. */
   private async record(wanted: LedgerEntry): Promise<LedgerEntry> {
     const held = (await this.storedStatus(wanted.receiptHash))
       ? await this.ledger.find(wanted.receiptHash)

@@ -27,8 +27,7 @@ export class DeletionWorker implements OnModuleInit, BeforeApplicationShutdown {
 
   /** Before the first request, so that a restored backup shows nobody who was deleted since. */
   async onModuleInit(): Promise<void> {
-    await this.replay.openLedger();
-    await this.replay.replayIfDue();
+    await this.replay.replayAtStart();
     await this.purge.reportOverdue();
     await this.purge.advance();
   }
@@ -49,10 +48,7 @@ export class DeletionWorker implements OnModuleInit, BeforeApplicationShutdown {
   private async work(): Promise<void> {
     await this.purge.reportOverdue();
     while (!this.stopping) {
-      // A missing ledger must not stop the purges, which need only the database.
-      await this.replay
-        .replayIfDue()
-        .catch((error: unknown) => this.logger.error('The ledger could not be replayed', error));
+      await this.replay.replayIfDue();
       if (!(await this.purge.advance())) {
         return;
       }

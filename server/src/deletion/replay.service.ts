@@ -8,7 +8,6 @@ import type { LedgerEntry } from './ledger/ledger-entry';
 
 /** How long an entry can go unnoticed when the process that wrote it died. */
 const REPLAY_EVERY = MINUTE;
-const ENTRIES_AT_ONCE = 500;
 
 /** Brings the database in line with the ledger. */
 @Injectable()
@@ -22,44 +21,51 @@ export class ReplayService {
     private readonly clock: Clock,
   ) {}
 
-  /** A database that knows of deletions had a ledger, so a new, empty one would hide its loss. */
-  async openLedger(): Promise<void> {
+  async replayAtStart(): Promise<void> {
     const [{ known }] = await this.database.rows<{ known: number }>(
       'SELECT count(*)::int AS known FROM deletions',
     );
+    // A database that knows of deletions had a ledger, and a new, empty one would hide its loss.
     await this.ledger.open({ mayCreate: known === 0 });
-    if ((await this.ledger.receiptHashes()).length < known) {
+    if ((await this.replayAll()) < known) {
       this.logger.error('The deletion ledger has lost entries: a restore would bring members back');
     }
   }
 
-  /** Resolves to whether it worked. If not, the next replay is due at once. */
+  /** Never fails, since a missing ledger must not stop the purges. */
+  async replayIfDue(): Promise<void> {
+    if (this.clock.now().getTime() >= this.nextReplayAt) {
+      await this.replayAll().catch((error: unknown) =>
+        this.retrySoon('The ledger’s replay', error),
+      );
+    }
+  }
+
+  /** Resolves to whether it worked. */
   async tryErase(entry: LedgerEntry): Promise<boolean> {
     try {
       await this.database.transaction(tx => erase(tx, entry));
       return true;
     } catch (error) {
-      this.logger.error(`The erasure of ${entry.receiptHash} failed and will be retried`, error);
-      this.nextReplayAt = 0;
+      this.retrySoon(`The erasure of ${entry.receiptHash}`, error);
       return false;
     }
   }
 
-  async replayIfDue(): Promise<void> {
-    const now = this.clock.now().getTime();
-    if (now < this.nextReplayAt) {
-      return;
+  private retrySoon(what: string, error: unknown): void {
+    this.logger.error(`${what} failed and will be retried`, error);
+    this.nextReplayAt = 0;
+  }
+
+  /** Resolves to the number of entries in the ledger. */
+  private async replayAll(): Promise<number> {
+    this.nextReplayAt = this.clock.now().getTime() + REPLAY_EVERY;
+    let count = 0;
+    for await (const hashes of this.ledger.receiptHashes()) {
+      await this.replay(hashes);
+      count += hashes.length;
     }
-    this.nextReplayAt = now + REPLAY_EVERY;
-    try {
-      const hashes = await this.ledger.receiptHashes();
-      while (hashes.length > 0) {
-        await this.replay(hashes.splice(-ENTRIES_AT_ONCE));
-      }
-    } catch (error) {
-      this.nextReplayAt = 0;
-      throw error;
-    }
+    return count;
   }
 
   private async replay(hashes: string[]): Promise<void> {
@@ -83,6 +89,7 @@ export class ReplayService {
 
   /** The ledger logs a damaged entry, which must not hold up the others. */
   private async readUnknown(hashes: string[]): Promise<LedgerEntry[]> {
+    // Not NOT EXISTS, which PostgreSQL may answer by reading the whole table for every batch.
     const unknown = await this.database.rows<{ hash: string }>(
       `SELECT hash FROM unnest($1::text[]) hash
        WHERE (SELECT true FROM deletions WHERE receipt_hash = hash) IS NULL`,

@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import { access, mkdir, readdir, readFile, rm } from 'node:fs/promises';
+import { access, mkdir, opendir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ApiError } from '../../common/api-error';
 import { codeOf } from '../../common/error-code';
@@ -10,6 +10,7 @@ import { type LedgerEntry, parseEntry } from './ledger-entry';
 import { writeOnce } from './write-once';
 
 const HASH_IN_FILE_NAME = /^[0-9a-f]{64}(?=\.json$)/;
+const ENTRIES_AT_ONCE = 500;
 
 /** Every deletion ever asked for, outside the database: a file each, named by its receipt's hash. */
 @Injectable()
@@ -69,8 +70,16 @@ export class Ledger {
     }
   }
 
-  async receiptHashes(): Promise<string[]> {
-    return (await readdir(this.folder)).flatMap(name => name.match(HASH_IN_FILE_NAME) ?? []);
+  /** In batches, so that a long ledger holds up no request. */
+  async *receiptHashes(): AsyncGenerator<string[]> {
+    const hashes: string[] = [];
+    for await (const { name } of await opendir(this.folder, { bufferSize: ENTRIES_AT_ONCE })) {
+      hashes.push(...(name.match(HASH_IN_FILE_NAME) ?? []));
+      if (hashes.length === ENTRIES_AT_ONCE) {
+        yield hashes.splice(0);
+      }
+    }
+    yield hashes;
   }
 
   private isMounted(): Promise<boolean> {

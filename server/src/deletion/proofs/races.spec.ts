@@ -16,6 +16,7 @@ import { apiForSuite, startApi } from '../../../../test/server/test-api';
 import { tablesHolding } from '../../../../test/server/traces';
 import { addSmallCatalogue } from '../../../../test/server/training';
 import { addTripwires, interleave } from '../../../../test/server/tripwire';
+import { ViewRecorder } from '../../perfumes/view-recorder';
 import { MEMBER_TABLES } from '../rules';
 
 const api = apiForSuite({
@@ -28,6 +29,7 @@ const LAST_WRITE_OF_ERASURE = ['deletions'];
 const KEPT_UNTIL_PURGE = ['comments', 'deletions', 'reports', 'reviews', 'users'];
 // These need no account, or ask for what has just happened.
 const STILL_GRANTED = [
+  'GET /perfumes/:id',
   'POST /auth/code',
   'POST /delete-account/code',
   'POST /auth/signout',
@@ -51,7 +53,8 @@ describe.each(byName(ROUTES.filter(route => route.writes)))('%s', (name, route) 
     ({ owner } = scene);
     await api.setRole(owner, 'moderator');
     const request = await route.build({ ...scene, caller: owner });
-    send = () => sendRequest(owner, route, request);
+    send = () =>
+      sendRequest(owner, route, request).finally(() => api.app.get(ViewRecorder).caughtUp());
   });
 
   test('overtaken by the deletion just before it writes, leaves nothing behind', async () => {

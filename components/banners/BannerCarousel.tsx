@@ -8,7 +8,7 @@ import Chip from '../Chip';
 import BannerCard from './BannerCard';
 import { useSwipePager } from './useSwipePager';
 
-const FULL_WIDTH = { width: '100%' } as const;
+const FILL = { flexGrow: 1 };
 
 interface BannerCarouselProps {
   banners: Banner[];
@@ -34,19 +34,20 @@ export default function BannerCarousel({ banners, onOpen }: BannerCarouselProps)
         <View collapsable={false}>
           <Animated.View {...row}>
             {banners.map((banner, index) => (
-              <Touchable
-                key={banner.id}
-                accessible
-                role="button"
-                aria-label={labelAt(index)}
-                aria-hidden={index !== page}
-                tabIndex={index === page ? 0 : -1}
-                activeOpacity={0.7}
-                onPress={() => onOpen(banner)}
-                style={FULL_WIDTH}
-              >
-                <BannerCard title={banner.title} imageUrl={banner.imageUrl} />
-              </Touchable>
+              <View key={banner.id} aria-hidden={index !== page} className="w-full">
+                {/* A swipe cancels its press. It is a native view, which takes no aria props. */}
+                <Touchable
+                  accessible
+                  role="button"
+                  accessibilityLabel={labelAt(index)}
+                  tabIndex={index === page ? 0 : -1}
+                  activeOpacity={0.7}
+                  onPress={() => onOpen(banner)}
+                  style={FILL}
+                >
+                  <BannerCard title={banner.title} imageUrl={banner.imageUrl} />
+                </Touchable>
+              </View>
             ))}
           </Animated.View>
         </View>

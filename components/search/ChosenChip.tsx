@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { type LookupFacet, useLookup } from '../../hooks/useSearch';
 import Chip from '../Chip';
 import { type Facet, fixedOptions, isLookup } from './facets';
@@ -13,7 +14,11 @@ interface ChosenChipProps<Kind = Facet> {
 function NamedChip({ facet, name, onRemove }: ChosenChipProps & { name: string | undefined }) {
   const { t } = useTranslation();
   const label = name ?? `${t(`discovery.filters.${facet}.name`)}…`;
-  return <Chip selected label={label} trailingIcon={X} onPress={onRemove} />;
+  return (
+    <View className="max-w-56">
+      <Chip selected label={label} trailingIcon={X} onPress={onRemove} />
+    </View>
+  );
 }
 
 function LookedUpChip(props: ChosenChipProps<LookupFacet>) {

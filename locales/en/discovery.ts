@@ -16,7 +16,7 @@ export const discovery = {
     action: 'Take the taste test',
   },
   picks: {
-    subtitle: 'Picked for {{identity}}',
+    subtitle: 'Twelve picks for {{identity}}',
     guestTitle: 'Twelve perfumes, picked for you',
     guestMessage: 'Sign in and take the taste test to see yours, each with the reason why.',
     refresh: 'Refresh',

@@ -18,7 +18,7 @@ export const discovery: typeof english = {
     action: 'Faire le test',
   },
   picks: {
-    subtitle: 'Choisis pour {{identity}}',
+    subtitle: 'Douze parfums pour {{identity}}',
     guestTitle: 'Douze parfums choisis pour vous',
     guestMessage:
       'Connectez-vous et faites le test pour les découvrir et savoir pourquoi ils vous vont.',

@@ -7,9 +7,9 @@ import type { TabScreenProps } from '../../navigation/types';
 /** Home is whole without banners, so ones that cannot be loaded are left out. */
 export default function HomeBanners() {
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
-  const { data: banners = [], isLoading } = useBanners();
+  const { data: banners = [], isPending, isPaused } = useBanners();
   if (banners.length === 0) {
-    return isLoading && <Skeleton className="h-[156px]" />;
+    return isPending && !isPaused && <Skeleton className="h-[156px]" />;
   }
   return (
     <BannerCarousel

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,9 +7,8 @@ import PerfumeRail from '../../components/perfume/PerfumeRail';
 import { useRecommendations } from '../../hooks/useRecommendations';
 import type { ScentCode } from '../../shared/taste';
 
-export default function PicksRail({ code }: { code: ScentCode }) {
+export default function PicksRail({ code, onOpenAll }: { code: ScentCode; onOpenAll(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data, error, refetch } = useRecommendations(useIsFocused());
   return (
     <PerfumeRail
@@ -22,7 +21,7 @@ export default function PicksRail({ code }: { code: ScentCode }) {
             label={code}
             aria-label={t('discovery.home.allPicks', { code })}
             trailingIcon={ChevronRight}
-            onPress={() => navigation.navigate('Tabs', { screen: 'ForYou' })}
+            onPress={onOpenAll}
           />
         </View>
       }

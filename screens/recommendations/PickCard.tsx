@@ -33,7 +33,7 @@ export default function PickCard({ pick, place }: { pick: Recommendation; place:
         </View>
       </PerfumeLink>
       {/* Laid over the link's corner: a screen reader cannot reach a button inside another. */}
-      <View className="-mt-[38px] ml-[25%] flex-row flex-wrap pl-3">
+      <View className="-mr-4 -mt-[38px] ml-[25%] flex-row flex-wrap pl-3">
         <Chip
           variant="tinted"
           label={t(`discovery.perfume.shelves.${shelf}`)}

@@ -13,3 +13,6 @@ export async function openPerfume(app, { name }) {
   await app.field('Search perfumes').fill(name);
   await app.button(new RegExp(name)).click();
 }
+
+export const perfumeRows = page =>
+  page.getByRole('button', { name: / (Feminine|Masculine|Shared)\b/ });

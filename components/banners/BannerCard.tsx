@@ -19,8 +19,7 @@ export default function BannerCard({ title, imageUrl }: Pick<Banner, 'title' | '
             <LinearGradient id={shadeId}>
               <Stop offset={0.6} stopColor={COLORS.ink} stopOpacity={0.62} />
               <Stop offset={0.7} stopColor={COLORS.ink} stopOpacity={0.52} />
-              <Stop offset={0.9} stopColor={COLORS.ink} stopOpacity={0.1} />
-              <Stop offset={1} stopColor={COLORS.ink} stopOpacity={0} />
+              <Stop offset={0.95} stopColor={COLORS.ink} stopOpacity={0.08} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${shadeId})`} />

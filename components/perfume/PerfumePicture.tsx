@@ -17,16 +17,17 @@ interface PerfumePictureProps {
 export default function PerfumePicture({ perfume, className }: PerfumePictureProps) {
   const [failed, setFailed] = useState(false);
   const [main = COLORS.control, second = main] = perfume.families.map(name => FAMILY_COLORS[name]);
+  const uri = failed ? null : perfume.imageUrl;
   return (
     <View
       aria-hidden
-      className={clsx('overflow-hidden', className)}
-      style={{ backgroundColor: `${main}24` }}
+      className={clsx('overflow-hidden', uri && 'border border-rule', className)}
+      style={{ backgroundColor: uri ? COLORS.card : `${main}24` }}
     >
       <View className="absolute inset-0">
-        {perfume.imageUrl && !failed ? (
+        {uri ? (
           <Image
-            source={{ uri: perfume.imageUrl }}
+            source={{ uri }}
             resizeMode="contain"
             onError={() => setFailed(true)}
             className="flex-1"

@@ -1,15 +1,17 @@
-import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
+import { BackgroundWork } from '../common/background-work';
 import { Database } from '../database/database';
 import { recordInteraction } from '../interactions/record-interaction';
 
 /** Stores views beside the answer, since their transaction takes longer than the page itself. */
 @Injectable()
-export class ViewRecorder implements OnApplicationShutdown {
+export class ViewRecorder extends BackgroundWork {
   private readonly logger = new Logger(ViewRecorder.name);
-  private readonly underWay = new Set<Promise<void>>();
 
-  constructor(private readonly database: Database) {}
+  constructor(private readonly database: Database) {
+    super();
+  }
 
   record(memberId: string, perfumeId: string, at: Date): void {
     const recording = this.database
@@ -19,16 +21,7 @@ export class ViewRecorder implements OnApplicationShutdown {
         if (!memberIsGone) {
           this.logger.error('A view was not recorded', error);
         }
-      })
-      .finally(() => this.underWay.delete(recording));
-    this.underWay.add(recording);
-  }
-
-  async caughtUp(): Promise<void> {
-    await Promise.all(this.underWay);
-  }
-
-  onApplicationShutdown(): Promise<void> {
-    return this.caughtUp();
+      });
+    this.track(recording);
   }
 }

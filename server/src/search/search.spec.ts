@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { postReview } from '../../../test/server/posts';
 import { apiForSuite, startApi } from '../../../test/server/test-api';
 
 const search = async (api, query) =>
@@ -151,6 +152,17 @@ describe('search results', () => {
     }
     expect(seen.sort()).toEqual([original, ...copies.map(({ id }) => id)].sort());
     expect(await search(api, { q: 'twin', page: 27 })).toEqual({ items: [], nextPage: null });
+  });
+
+  test('show a new review without the catalogue being indexed again', async () => {
+    const id = await api.addPerfume({ name: 'Reviewed' });
+    const lastChange = () =>
+      api.database.first("SELECT at::text FROM last_changes WHERE subject = 'catalogue'");
+    const before = await lastChange();
+    await search(api, 'q=reviewed');
+    await postReview(await api.signUp(), id);
+    expect((await search(api, 'q=reviewed')).items).toMatchObject([{ ratingCount: 1 }]);
+    expect(await lastChange()).toEqual(before);
   });
 
   test('follow every change to the catalogue at once, on every server', async () => {

@@ -17,7 +17,7 @@ type Questions = typeof thread;
 @Injectable()
 export class ServingModel implements OnApplicationShutdown {
   private readonly logger = new Logger(ServingModel.name);
-  private loaded?: { id: string; thread: Piscina };
+  private loaded?: { id: string; thread: Promise<Piscina> };
   private isStopped = false;
 
   constructor(
@@ -45,7 +45,7 @@ export class ServingModel implements OnApplicationShutdown {
       mayTrain = await this.trainer.trainNext('normal');
       await this.pickUp();
     }
-    return this.loaded.thread.run(input, { name });
+    return (await this.loaded.thread).run(input, { name });
   }
 
   @Interval(SECOND)
@@ -64,7 +64,7 @@ export class ServingModel implements OnApplicationShutdown {
 
   async onApplicationShutdown(): Promise<void> {
     this.isStopped = true;
-    await this.loaded?.thread.destroy();
+    await this.loaded?.thread.then(last => last.destroy());
   }
 
   private async pickUp() {
@@ -72,14 +72,15 @@ export class ServingModel implements OnApplicationShutdown {
       `SELECT (SELECT id FROM ${SERVING_MODEL}), version > 0 AS "hasCatalogue" FROM catalogue_version`,
     );
     if (stored.id !== this.loaded?.id && !this.isStopped) {
-      void this.loaded?.thread.close();
-      this.loaded = stored.id ? { id: stored.id, thread: this.startThread() } : undefined;
+      const oldEnded = this.loaded?.thread.then(old => old.close());
+      this.loaded = stored.id ? { id: stored.id, thread: this.startThread(oldEnded) } : undefined;
     }
     return stored;
   }
 
-  /** A new thread for each model, since ending the old one frees its memory at once. */
-  private startThread(): Piscina {
+  /** Each model gets a new thread. Started after the old one has ended, it reuses its memory. */
+  private async startThread(oldEnded?: Promise<void>): Promise<Piscina> {
+    await oldEnded;
     const report = (error: unknown) =>
       this.isStopped || this.logger.error('The model’s thread failed', error);
     const started = new Piscina({

@@ -17,7 +17,6 @@ interface ChipProps {
   onPress(): void;
   selected?: boolean;
   variant?: keyof typeof VARIANTS;
-  role?: 'button' | 'checkbox' | 'radio';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   disabled?: boolean;
@@ -30,7 +29,6 @@ export default function Chip({
   onPress,
   selected,
   variant = 'outlined',
-  role = selected === undefined ? 'button' : 'checkbox',
   icon: Icon,
   trailingIcon: TrailingIcon,
   disabled,
@@ -39,9 +37,9 @@ export default function Chip({
   const { surface, tone } = selected ? SELECTED : VARIANTS[variant];
   return (
     <Pressable
-      role={role}
+      role={selected === undefined ? 'button' : 'checkbox'}
       aria-label={spokenLabel}
-      aria-checked={role === 'button' ? undefined : selected}
+      aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
       className={clsx(

@@ -11,7 +11,7 @@ import StyledText from './StyledText';
 // No line height: with one, iOS sets a single line off centre.
 const INPUT_TEXT = { fontFamily: FONTS.regular, fontSize: 16, color: COLORS.ink };
 
-interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<TextInputProps, 'className' | 'onFocus' | 'onBlur'> {
   label: string;
   /** Keeps the label for screen readers only, where the field explains itself. */
   hideLabel?: boolean;
@@ -33,7 +33,6 @@ export default function TextField({
   limit,
   icon: Icon,
   trailing,
-  className,
   inputClassName,
   ...input
 }: TextFieldProps) {
@@ -43,7 +42,7 @@ export default function TextField({
   useAnnouncement(error);
 
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View className="gap-1.5">
       {!hideLabel && <StyledText variant="label">{label}</StyledText>}
       <View
         className={clsx(

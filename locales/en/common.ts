@@ -59,6 +59,5 @@ export const common = {
     EDT: 'Eau de Toilette',
     EDP: 'Eau de Parfum',
     parfum: 'Parfum',
-    other: 'Other',
   },
 };

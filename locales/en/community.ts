@@ -61,7 +61,6 @@ export const community = {
     openCard: 'My identity',
     noCodeTitle: 'Your card goes here',
     noCodeMessage: 'Answer 16 quick questions to get your four-letter scent code.',
-    takeTest: 'Take the taste test',
     reviews: 'Reviews',
     empty: {
       owned: 'No perfumes owned yet',

@@ -60,6 +60,5 @@ export const common: typeof english = {
     EDT: 'Eau de toilette',
     EDP: 'Eau de parfum',
     parfum: 'Parfum',
-    other: 'Autre',
   },
 };

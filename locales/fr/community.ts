@@ -65,7 +65,6 @@ export const community: typeof english = {
     noCodeTitle: 'Votre carte vous attend',
     noCodeMessage:
       'Répondez à 16 questions rapides pour obtenir votre code olfactif en quatre lettres.',
-    takeTest: 'Faire le test',
     reviews: 'Avis',
     empty: {
       owned: 'Aucun parfum pour l’instant',

@@ -18,7 +18,7 @@ export default function OwnTasteLinks({ hasCode }: { hasCode: boolean }) {
           title={t('community.profile.noCodeTitle')}
           message={t('community.profile.noCodeMessage')}
           action={{
-            label: t('community.profile.takeTest'),
+            label: t('discovery.invitation.action'),
             onPress: () => navigation.navigate('TasteTest'),
           }}
         />

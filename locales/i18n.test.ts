@@ -18,16 +18,23 @@ test('French has every English text, with the same placeholders', () => {
   expect(placeholdersOf(french)).toEqual(placeholdersOf(english));
 });
 
-test.each([
-  ['fr-CA', 'fr'],
-  ['en-US', 'en'],
-  ['de-DE', 'en'],
-])('a device set to %s gets %s', async (locale, language) => {
-  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
+describe.each([
+  ['fr-CA', 'fr', /^1\s100/],
+  ['en-US', 'en', /^1,100/],
+  ['de-DE', 'en', /^1,100/],
+])('device locale %s', (locale, expectedLanguage, expectedCount) => {
+  beforeEach(async () => {
+    jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
+    await restoreLanguage();
+  });
 
-  await restoreLanguage();
+  test(`selects language ${expectedLanguage}`, () => {
+    expect(currentLanguage()).toBe(expectedLanguage);
+  });
 
-  expect(currentLanguage()).toBe(language);
+  test(`formats counts in language ${expectedLanguage}`, () => {
+    expect(i18n.t('deletion.comments', { count: 1100 })).toMatch(expectedCount);
+  });
 });
 
 test.each([

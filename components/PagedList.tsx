@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, View } from 'react-native';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useOnline } from '../hooks/useOnline';
 import type { PagedQuery } from '../hooks/usePagedQuery';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { type Refresh, usePullToRefresh } from '../hooks/usePullToRefresh';
+import { isNotFoundOrForbidden } from '../services/apiError';
 import { errorMessage } from '../utils/errorMessage';
 import Button from './Button';
 import Notice from './Notice';
@@ -13,15 +15,18 @@ import Skeleton from './Skeleton';
 
 const CONTENT = { flexGrow: 1, paddingHorizontal: 20 };
 
-interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'renderItem'> {
+interface PagedListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'renderItem' | 'keyboardDismissMode'
+> {
   query: PagedQuery<Item>;
-  keyOf(item: Item): string;
+  keyExtractor(item: Item): string;
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
   skeleton?: ReactNode;
-  /** For a pull, where the header has data of its own to fetch. */
-  onRefresh?(): Promise<unknown>;
+  /** The queries that `header` renders. Pull to refresh refetches them with `query`. */
+  headerQueries?: { refetch: Refresh }[];
 }
 
 const Gap = () => <View className="h-3" />;
@@ -44,20 +49,25 @@ function NextPage({ query }: { query: PagedQuery<unknown> }) {
 
 export default function PagedList<Item>({
   query,
-  keyOf,
+  keyExtractor,
   empty,
   header,
   skeleton,
-  onRefresh = query.refetch,
+  headerQueries = [],
   ...list
 }: PagedListProps<Item>) {
   const isOnline = useOnline();
   const clearance = useBottomClearance();
-  const refreshControl = usePullToRefresh(onRefresh);
-  // A row added between two requests pushes another onto the next page as well.
-  const items = [...new Map(query.data?.map(item => [keyOf(item), item])).values()];
+  const refreshControl = usePullToRefresh(options =>
+    Promise.all([query, ...headerQueries].map(({ refetch }) => refetch(options))),
+  );
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
+  const loadedItems = isNotFoundOrForbidden(query.error) ? [] : query.data;
+  // Deduplicate by key: an insert between two page requests makes the pages overlap.
+  const items = [...new Map(loadedItems?.map(item => [keyExtractor(item), item])).values()];
 
-  async function loadMore() {
+  async function loadNextPage() {
     if (query.isRefetching) {
       await query.refetch({ cancelRefetch: false });
     }
@@ -66,8 +76,9 @@ export default function PagedList<Item>({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
-      keyExtractor={keyOf}
+      keyExtractor={keyExtractor}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -78,9 +89,11 @@ export default function PagedList<Item>({
         </View>
       }
       ListFooterComponent={query.hasNextPage && isOnline ? <NextPage query={query} /> : null}
-      onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadMore : null}
+      onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadNextPage : null}
       onEndReachedThreshold={1}
       windowSize={7}
+      // Android dismisses a row's Modal when it detaches the row, for example behind the keyboard.
+      removeClippedSubviews={false}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[CONTENT, clearance]}

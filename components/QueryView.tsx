@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../hooks/useOnline';
-import { failedWith } from '../services/apiError';
+import { failedWith, isNotFoundOrForbidden } from '../services/apiError';
 import { errorMessage } from '../utils/errorMessage';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
@@ -21,7 +21,7 @@ interface QueryViewProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Shows a query's data, however old. Without any, it shows why: offline, failed or loading. */
+/** Renders `query.data`, even if stale. Without data, renders the offline, error or loading state. */
 export default function QueryView<Data>({
   query,
   skeleton = <Skeleton count={3} />,
@@ -31,7 +31,7 @@ export default function QueryView<Data>({
   const isOnline = useOnline();
   const { data, error, refetch } = query;
 
-  if (data !== undefined && !failedWith(error, 'not_found') && !failedWith(error, 'forbidden')) {
+  if (data !== undefined && !isNotFoundOrForbidden(error)) {
     return children(data);
   }
   if (!isOnline) {

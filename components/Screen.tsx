@@ -1,8 +1,9 @@
-import type { Key, PropsWithChildren, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type Key, type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { type Refresh, usePullToRefresh } from '../hooks/usePullToRefresh';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 
@@ -13,9 +14,9 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False where the content is a list that scrolls by itself. */
   scroll?: boolean;
-  /** When it changes, the content is mounted anew and shown from its top. */
+  /** A new value remounts the content, which resets its scroll offset. */
   contentKey?: Key;
-  onRefresh?(): Promise<unknown>;
+  onRefresh?: Refresh;
 }
 
 export default function Screen({
@@ -30,18 +31,25 @@ export default function Screen({
   const { top, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const refreshControl = usePullToRefresh(onRefresh);
-  // iOS brings a focused field into view only if the scroll view makes room by itself.
-  const scrollsToField = Platform.OS === 'ios' && scroll && !footer;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  // iOS scrolls a focused field into view only with `automaticallyAdjustKeyboardInsets`.
+  const hasKeyboardInsets = Platform.OS === 'ios' && scroll && !footer;
   return (
     // Android draws edge to edge, so there too the window does not shrink for the keyboard.
-    <KeyboardAvoidingView behavior="padding" enabled={!scrollsToField} className="flex-1 bg-page">
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!hasKeyboardInsets}
+      className="flex-1 bg-page"
+    >
       <View className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <OfflineBanner />
         {header ?? <ScreenHeader {...headerProps} />}
         {scroll ? (
           <ScrollView
             key={contentKey}
-            automaticallyAdjustKeyboardInsets={scrollsToField}
+            ref={scrollViewRef}
+            automaticallyAdjustKeyboardInsets={hasKeyboardInsets}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerClassName="grow"

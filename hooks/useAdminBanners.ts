@@ -34,12 +34,12 @@ export function useSaveBanner(id?: string) {
   );
 }
 
-/** Swaps the banner at a place with the one after it. */
+/** Swaps the banners at `index` and `index + 1`. */
 export function useSwapBanners(banners: Banner[]) {
   const { api } = useServices();
-  return useBannerChange((place: number) => {
+  return useBannerChange((index: number) => {
     const ids = banners.map(banner => banner.id);
-    [ids[place], ids[place + 1]] = [ids[place + 1], ids[place]];
+    [ids[index], ids[index + 1]] = [ids[index + 1], ids[index]];
     return api.put(PATHS.admin.bannerOrder, { ids });
   });
 }

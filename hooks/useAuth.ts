@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
 import { PATHS } from '../services/paths';
 import type { CodeRequestPayload, SignInPayload } from '../shared/payloads/accounts';
+import type { TokenPair } from '../shared/responses/accounts';
 
 export function useRequestCode() {
   const { api } = useServices();
@@ -10,13 +11,13 @@ export function useRequestCode() {
   });
 }
 
-/** Succeeds once the open screens hold the member's own view of what the guest was looking at. */
+/** Resolves after the active queries have been refetched with the new tokens. */
 export function useSignIn() {
   const { api, credentials, queryClient } = useServices();
   return useMutation({
-    mutationFn: async (payload: SignInPayload) =>
-      credentials.adopt(await api.post(PATHS.auth.signIn, payload)),
-    onSuccess: () => queryClient.invalidateQueries(),
+    mutationFn: (payload: SignInPayload) => api.post<TokenPair>(PATHS.auth.signIn, payload),
+    // If the keychain write fails, the tokens stay in memory, so the refetch is still needed.
+    onSuccess: tokens => credentials.adopt(tokens).finally(() => queryClient.invalidateQueries()),
   });
 }
 

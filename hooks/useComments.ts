@@ -16,10 +16,12 @@ export function useComments(reviewId: string) {
 
 export function useSendComment() {
   const { api } = useServices();
-  return usePostChange((comment: CommentPayload) => api.post(PATHS.comments.create, comment));
+  return usePostChange('comment', (comment: CommentPayload) =>
+    api.post(PATHS.comments.create, comment),
+  );
 }
 
 export function useDeleteComment(id: string) {
   const { api } = useServices();
-  return usePostChange(() => api.delete(PATHS.comments.detail(id)));
+  return usePostChange('comment', () => api.delete(PATHS.comments.detail(id)));
 }

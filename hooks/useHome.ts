@@ -4,6 +4,7 @@ import { CACHE_KEYS } from '../services/cacheKeys';
 import { PATHS } from '../services/paths';
 import type { Banner, Perfume } from '../shared/responses/perfumes';
 import { usePagedQuery } from './usePagedQuery';
+import type { Refresh } from './usePullToRefresh';
 
 const SHOWN_ON_HOME = [
   CACHE_KEYS.banners,
@@ -30,8 +31,10 @@ export function useTrending() {
   });
 }
 
-export function useHomeRefresh() {
+export function useHomeRefresh(): Refresh {
   const queryClient = useQueryClient();
-  return () =>
-    Promise.all(SHOWN_ON_HOME.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+  return options =>
+    Promise.all(
+      SHOWN_ON_HOME.map(queryKey => queryClient.invalidateQueries({ queryKey }, options)),
+    );
 }

@@ -1,24 +1,32 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { CACHE_KEYS } from '../services/cacheKeys';
+import type { PostType } from '../shared/enums';
 
-const SHOWING_POSTS_OR_RATINGS = [
-  CACHE_KEYS.reviews.all,
-  CACHE_KEYS.comments.all,
-  CACHE_KEYS.adminReports.all,
-  CACHE_KEYS.profile.all,
-  CACHE_KEYS.perfume.all,
-  CACHE_KEYS.collection.all,
-  CACHE_KEYS.search.all,
-  CACHE_KEYS.recommendations.all,
+const POST_CACHE_KEYS = [CACHE_KEYS.reviews, CACHE_KEYS.comments, CACHE_KEYS.adminReports];
+const RATING_CACHE_KEYS = [
+  CACHE_KEYS.profile,
+  CACHE_KEYS.perfume,
+  CACHE_KEYS.collection,
+  CACHE_KEYS.search,
+  CACHE_KEYS.recommendations,
 ];
+const CACHE_KEYS_BY_POST_TYPE = {
+  comment: POST_CACHE_KEYS,
+  review: [...POST_CACHE_KEYS, ...RATING_CACHE_KEYS],
+};
 
 /** A mutation that adds, changes, hides or removes a review or a comment. */
-export function usePostChange<Change = void>(send: (change: Change) => Promise<unknown>) {
+export function usePostChange<Change = void>(
+  type: PostType,
+  sendChange: (change: Change) => Promise<unknown>,
+) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: send,
-    // After a failure too: the change may have been made, and only its answer lost.
+    mutationFn: sendChange,
+    // Invalidate on error too: the write may have committed although its response was lost.
     onSettled: () =>
-      SHOWING_POSTS_OR_RATINGS.forEach(queryKey => queryClient.invalidateQueries({ queryKey })),
+      CACHE_KEYS_BY_POST_TYPE[type].forEach(({ all }) =>
+        queryClient.invalidateQueries({ queryKey: all }),
+      ),
   });
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
+import { useToast } from '../contexts/ToastContext';
 import { CACHE_KEYS } from '../services/cacheKeys';
 import { PATHS } from '../services/paths';
 import { SHELVES } from '../shared/enums';
@@ -38,6 +39,7 @@ export function useSetFollowing(followeeId: string) {
         ? api.post(PATHS.follows.create, { followeeId })
         : api.delete(PATHS.follows.detail(followeeId)),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: CACHE_KEYS.profile.all }),
+    onError: useToast().showError,
   });
 }
 

@@ -1,19 +1,28 @@
+import type { RefetchOptions } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
+import { useToast } from '../contexts/ToastContext';
 import { COLORS } from '../theme/colors';
 import { useOnline } from './useOnline';
 
-/** A list's `refreshControl`. It spins only for a pull, never for a fetch in the background. */
-export function usePullToRefresh(refresh?: () => Promise<unknown>) {
+/** Compatible with a query's `refetch`. */
+export type Refresh = (options?: RefetchOptions) => Promise<unknown>;
+
+/** Returns a list's `refreshControl`. A background refetch does not show its spinner. */
+export function usePullToRefresh(onRefresh?: Refresh) {
+  const toast = useToast();
   const isOnline = useOnline();
-  const [pulled, setPulled] = useState(false);
+  const [isRefreshing, setRefreshing] = useState(false);
   return (
-    refresh && (
+    onRefresh && (
       <RefreshControl
-        refreshing={pulled && isOnline}
-        onRefresh={() => {
-          setPulled(true);
-          void refresh().finally(() => setPulled(false));
+        refreshing={isRefreshing}
+        onRefresh={async () => {
+          if (isOnline) {
+            setRefreshing(true);
+            await onRefresh({ throwOnError: true }).catch(toast.showError);
+            setRefreshing(false);
+          }
         }}
         tintColor={COLORS.accent}
         colors={[COLORS.accent]}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
 import { currentLanguage } from '../locales/i18n';
+import type { ApiClient } from '../services/apiClient';
 import { CACHE_KEYS } from '../services/cacheKeys';
 import { PATHS } from '../services/paths';
 import { RECOMMENDATION_COUNT } from '../shared/limits';
@@ -11,6 +12,9 @@ import { useAccount } from './useAccount';
 
 // One at a time, or an earlier answer could bring back a pick that was dismissed since.
 const IN_TURN = { id: 'dismissals' };
+
+const fetchPicks = async (api: ApiClient) =>
+  (await api.get<RecommendationSet>(PATHS.me.recommendations)).items;
 
 const holds = (picks: Recommendation[], { perfumeId }: Recommendation) =>
   picks.some(pick => pick.perfumeId === perfumeId);
@@ -21,7 +25,7 @@ export function useRecommendations(isOpen: boolean) {
   const account = useAccount();
   return useQuery({
     queryKey: CACHE_KEYS.recommendations.in(currentLanguage()),
-    queryFn: async () => (await api.get<RecommendationSet>(PATHS.me.recommendations)).items,
+    queryFn: () => fetchPicks(api),
     enabled: isOpen && Boolean(account.data?.scentCode),
     staleTime: 0,
     refetchOnReconnect: ({ state }) => state.data === undefined,
@@ -38,8 +42,8 @@ export function useEditPicks() {
   };
 }
 
-/** "Not for me": a new pick takes the place, and a toast offers to undo it. */
-export function useDismissal(dismissed: Recommendation, place: number) {
+/** "Not for me": replaces `dismissed` with a new pick. Undo reinserts it at `index`. */
+export function useDismissal(dismissed: Recommendation, index: number) {
   const { t } = useTranslation();
   const { api } = useServices();
   const toast = useToast();
@@ -52,7 +56,7 @@ export function useDismissal(dismissed: Recommendation, place: number) {
       await api.delete(path);
       await editPicks(picks => {
         const restored = picks.filter(pick => !holds([dismissed, ...replacements], pick));
-        restored.splice(place, 0, dismissed);
+        restored.splice(index, 0, dismissed);
         return restored.slice(0, RECOMMENDATION_COUNT);
       });
     },
@@ -63,10 +67,11 @@ export function useDismissal(dismissed: Recommendation, place: number) {
     scope: IN_TURN,
     mutationFn: async () => {
       await api.put(path);
-      const { items } = await api.get<RecommendationSet>(PATHS.me.recommendations);
+      // The dismissal has committed, so a failed fetch only means no replacement.
+      const latestPicks = await fetchPicks(api).catch(() => []);
       let replacements: Recommendation[] = [];
       await editPicks(picks => {
-        replacements = items.filter(item => !holds(picks, item)).slice(0, 1);
+        replacements = latestPicks.filter(pick => !holds(picks, pick)).slice(0, 1);
         return picks.flatMap(pick => (holds([dismissed], pick) ? replacements : pick));
       });
       return replacements;

@@ -9,9 +9,9 @@ import { usePostChange } from './usePostChange';
 
 export type ModerationAction = 'hide' | 'restore';
 
-export function useSendReport() {
+export function useSendReport({ targetType }: PostTarget) {
   const { api } = useServices();
-  return usePostChange((report: ReportPayload) => api.post(PATHS.reports, report));
+  return usePostChange(targetType, (report: ReportPayload) => api.post(PATHS.reports, report));
 }
 
 export function useReportQueue(queue: ReportQueue) {
@@ -25,7 +25,7 @@ export function useReportQueue(queue: ReportQueue) {
 
 export function useModeration({ targetType, targetId }: PostTarget) {
   const { api } = useServices();
-  return usePostChange((action: ModerationAction) =>
+  return usePostChange(targetType, (action: ModerationAction) =>
     api.post(PATHS.admin[action], { targetType, targetId }),
   );
 }

@@ -25,7 +25,7 @@ export function usePerfumeReviews(perfumeId: string) {
 
 export function useSaveReview(perfumeId: string, reviewId?: string) {
   const { api } = useServices();
-  return usePostChange((review: ReviewPayload) =>
+  return usePostChange('review', (review: ReviewPayload) =>
     reviewId
       ? api.put(PATHS.reviews.detail(reviewId), review)
       : api.post(PATHS.reviews.create, { ...review, perfumeId }),
@@ -34,5 +34,5 @@ export function useSaveReview(perfumeId: string, reviewId?: string) {
 
 export function useDeleteReview() {
   const { api } = useServices();
-  return usePostChange((id: string) => api.delete(PATHS.reviews.detail(id)));
+  return usePostChange('review', (id: string) => api.delete(PATHS.reviews.detail(id)));
 }

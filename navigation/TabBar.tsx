@@ -33,7 +33,15 @@ export default function TabBar({ state, descriptors, navigation, insets }: Botto
               key={route.key}
               role="tab"
               aria-selected={focused}
-              onPress={() => navigation.navigate(route.name, route.params)}
+              onPress={() =>
+                focused
+                  ? navigation.emit({
+                      type: 'tabPress',
+                      target: route.key,
+                      canPreventDefault: true,
+                    })
+                  : navigation.navigate(route.name, route.params)
+              }
               className={clsx(
                 'min-h-12 flex-1 items-center justify-center rounded-full py-1 active:opacity-70',
                 focused ? 'bg-accent' : 'bg-card',

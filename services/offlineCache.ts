@@ -6,9 +6,11 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { DAY } from '../shared/durations';
 import { PURGE_DELAY_DAYS } from '../shared/limits';
+import { isNotFoundOrForbidden } from './apiError';
 import type { CACHE_KEYS } from './cacheKeys';
 import type { PersonalStorage } from './storage';
 
+type QueryKind = keyof typeof CACHE_KEYS;
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
 /** The cache holds other members' nicknames, so nothing in it outlasts their purge. */
@@ -18,25 +20,18 @@ export const CACHE_LIFETIME = PURGE_DELAY_DAYS * DAY;
 const MAX_CHARACTERS = 600_000;
 const MAX_PAGES = 3;
 
-const SAVED_KINDS: (keyof typeof CACHE_KEYS)[] = [
-  'account',
-  'banners',
-  'trending',
-  'recommendations',
+const PRIORITY_KINDS: QueryKind[] = ['account', 'banners', 'trending', 'recommendations'];
+const PERSISTED_KINDS: QueryKind[] = [
+  ...PRIORITY_KINDS,
   'search',
   'brands',
   'notes',
   'perfume',
   'similarPerfumes',
   'reviews',
+  'comments',
   'profile',
   'collection',
-];
-const KEPT_FIRST: (keyof typeof CACHE_KEYS)[] = [
-  'account',
-  'banners',
-  'trending',
-  'recommendations',
 ];
 
 const isOneOf = (kinds: unknown[], { queryKey }: Pick<SavedQuery, 'queryKey'>) =>
@@ -64,7 +59,7 @@ function lastAnswerOf(query: SavedQuery): SavedQuery {
 }
 
 const byWorth = (one: SavedQuery, other: SavedQuery) =>
-  Number(isOneOf(KEPT_FIRST, other)) - Number(isOneOf(KEPT_FIRST, one)) ||
+  Number(isOneOf(PRIORITY_KINDS, other)) - Number(isOneOf(PRIORITY_KINDS, one)) ||
   other.state.dataUpdatedAt - one.state.dataUpdatedAt;
 
 function bounded(client: PersistedClient): PersistedClient {
@@ -77,22 +72,25 @@ function bounded(client: PersistedClient): PersistedClient {
   return { ...client, clientState: { queries, mutations: [] } };
 }
 
-/** A cache that was saved for someone other than the current owner is thrown away. */
-export function offlineCacheIn(
+/** `getOwnerId` is the cache buster: a cache persisted under another id is discarded. */
+export function createPersistOptions(
   storage: PersonalStorage,
-  owner: () => string,
+  getOwnerId: () => string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({
       storage,
       key: 'offlineCache',
-      serialize: client => JSON.stringify({ ...bounded(client), buster: owner() }),
+      serialize: client => JSON.stringify({ ...bounded(client), buster: getOwnerId() }),
       deserialize: saved => bounded(JSON.parse(saved)),
     }),
-    buster: owner(),
+    buster: getOwnerId(),
     maxAge: CACHE_LIFETIME,
     dehydrateOptions: {
-      shouldDehydrateQuery: query => query.state.data !== undefined && isOneOf(SAVED_KINDS, query),
+      shouldDehydrateQuery: query =>
+        query.state.data !== undefined &&
+        !isNotFoundOrForbidden(query.state.error) &&
+        isOneOf(PERSISTED_KINDS, query),
     },
   };
 }

@@ -3,7 +3,7 @@ import type { TokenPair } from '../shared/responses/accounts';
 import { ApiClient } from './apiClient';
 import { Credentials } from './credentials';
 import type { DeviceServices } from './device';
-import { offlineCacheIn } from './offlineCache';
+import { createPersistOptions } from './offlineCache';
 import { createQueryClient } from './queryClient';
 import { PersonalStorage } from './storage';
 import { createTransport } from './transport';
@@ -31,7 +31,7 @@ export function openSession({ apiUrl, device, tokens, onEnd }: SessionOptions) {
   );
   const storage = new PersonalStorage();
   const queryClient = createQueryClient();
-  const offlineCache = offlineCacheIn(storage, () => credentials.claims?.sub ?? 'guest');
+  const offlineCache = createPersistOptions(storage, () => credentials.claims?.sub ?? 'guest');
   let ended: Promise<void> | undefined;
 
   async function erase(): Promise<void> {

@@ -1,5 +1,6 @@
-import { currentLanguage } from '../locales/i18n';
+import { currentLanguage, i18n } from '../locales/i18n';
 import type { Language } from '../shared/enums';
+import type { Author } from '../shared/responses/community';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
 
@@ -20,4 +21,8 @@ export function formatNumber(value: number, decimals = 0): string {
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   });
+}
+
+export function formatAuthor(author: Author | null): string {
+  return author?.nickname ?? i18n.t('common.deletedUser');
 }

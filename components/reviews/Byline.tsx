@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Review } from '../../shared/responses/community';
-import { formatDate } from '../../utils/format';
+import { formatAuthor, formatDate } from '../../utils/format';
 import Avatar from '../Avatar';
 import StyledText from '../StyledText';
 import HiddenTag from './HiddenTag';
@@ -23,7 +23,7 @@ export default function Byline({
       <Avatar member={author} size={36} />
       <View className="flex-1">
         <StyledText variant="bodyStrong" tone={author ? 'ink' : 'quiet'} numberOfLines={1}>
-          {author?.nickname ?? t('common.deletedUser')}
+          {formatAuthor(author)}
         </StyledText>
         <StyledText variant="caption" tone="quiet">
           {editedAt ? t('community.review.edited', { date }) : date}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type LookupFacet, useLookup } from '../../hooks/useSearch';
-import { useSettledText } from '../../hooks/useSettledText';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';
 import Skeleton from '../Skeleton';
@@ -13,7 +13,7 @@ import SearchField from './SearchField';
 export default function LookupOptions({ facet, ...selection }: Selection & { facet: LookupFacet }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const q = useSettledText(text);
+  const q = useDebouncedText(text);
   const options = useLookup(facet, { q });
   return (
     <>
@@ -22,7 +22,7 @@ export default function LookupOptions({ facet, ...selection }: Selection & { fac
         <PagedList
           key={q}
           query={options}
-          keyOf={option => option.id}
+          keyExtractor={option => option.id}
           renderItem={({ item }) => <FilterOption option={item} {...selection} />}
           skeleton={<Skeleton className="h-11" count={6} />}
           empty={

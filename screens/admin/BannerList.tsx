@@ -18,17 +18,21 @@ export default function BannerList() {
   const query = useAdminBanners();
   const banners = query.data ?? [];
   const swap = useSwapBanners(banners);
-  const swapAt = (place: number) => ({
-    disabled: !isOnline || swap.isPending || place < 0 || place >= banners.length - 1,
-    onPress: () => swap.mutate(place, { onError: toast.showError }),
+  const getSwapButtonProps = (index: number) => ({
+    disabled: !isOnline || swap.isPending || index < 0 || index >= banners.length - 1,
+    onPress: () => swap.mutateAsync(index).catch(toast.showError),
   });
 
   return (
     <PagedList
       query={query}
-      keyOf={banner => banner.id}
+      keyExtractor={banner => banner.id}
       renderItem={({ item, index }) => (
-        <BannerRow banner={item} moveUp={swapAt(index - 1)} moveDown={swapAt(index)} />
+        <BannerRow
+          banner={item}
+          moveUp={getSwapButtonProps(index - 1)}
+          moveDown={getSwapButtonProps(index)}
+        />
       )}
       empty={
         <EmptyState

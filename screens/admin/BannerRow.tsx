@@ -48,7 +48,7 @@ export default function BannerRow({ banner, moveUp, moveDown }: BannerRowProps) 
           label={t(active ? 'admin.banners.deactivate' : 'admin.banners.activate')}
           busy={save.isPending}
           disabled={!isOnline}
-          onPress={() => save.mutate({ ...banner, active: !active }, { onError: toast.showError })}
+          onPress={() => save.mutateAsync({ ...banner, active: !active }).catch(toast.showError)}
           className="ml-auto shrink"
         />
       </View>

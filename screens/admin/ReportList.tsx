@@ -12,7 +12,7 @@ export default function ReportList({ queue }: { queue: ReportQueue }) {
   return (
     <PagedList
       query={posts}
-      keyOf={post => post.targetId}
+      keyExtractor={post => post.targetId}
       renderItem={({ item }) => <ReportedPostCard post={item} queue={queue} />}
       empty={
         <EmptyState

@@ -9,6 +9,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { type ModerationAction, useModeration } from '../../hooks/useReports';
 import type { ReportQueue } from '../../shared/enums';
 import type { ReportedPost } from '../../shared/responses/community';
+import { formatAuthor } from '../../utils/format';
 
 interface ReportedPostCardProps {
   post: ReportedPost;
@@ -19,13 +20,13 @@ export default function ReportedPostCard({ post, queue }: ReportedPostCardProps)
   const { t } = useTranslation();
   const toast = useToast();
   const isOnline = useOnline();
-  const { mutate, isPending, variables } = useModeration(post);
+  const { mutateAsync, isPending, variables } = useModeration(post);
   const isHidden = post.status === 'hidden';
-  const buttonFor = (action: ModerationAction) => ({
+  const getButtonProps = (action: ModerationAction) => ({
     compact: true,
     busy: isPending && variables === action,
     disabled: !isOnline || isPending,
-    onPress: () => mutate(action, { onError: toast.showError }),
+    onPress: () => mutateAsync(action).catch(toast.showError),
     className: 'flex-1',
   });
 
@@ -39,20 +40,20 @@ export default function ReportedPostCard({ post, queue }: ReportedPostCardProps)
       {post.reports.map(({ id, reporter, reason }) => (
         <View key={id} className="rounded-field bg-blush px-4 py-3">
           <StyledText variant="label" tone="danger">
-            {t('admin.reports.by', { name: reporter?.nickname ?? t('common.deletedUser') })}
+            {t('admin.reports.by', { name: formatAuthor(reporter) })}
           </StyledText>
           <StyledText variant="caption">{reason || t('admin.reports.erasedReason')}</StyledText>
         </View>
       ))}
       <View className="flex-row gap-3">
         <Button
-          {...buttonFor('restore')}
+          {...getButtonProps('restore')}
           variant="secondary"
           label={t(isHidden ? 'admin.reports.restore' : 'admin.reports.keepVisible')}
         />
         {queue === 'open' && (
           <Button
-            {...buttonFor('hide')}
+            {...getButtonProps('hide')}
             label={t(isHidden ? 'admin.reports.keepHidden' : 'admin.reports.hide')}
           />
         )}

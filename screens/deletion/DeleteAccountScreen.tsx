@@ -21,7 +21,7 @@ import TypedConfirmation from './TypedConfirmation';
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const { data: account } = useAccount();
+  const account = useAccount();
   const preview = useDeletionPreview();
   const dataExport = useDataExport();
   const deletion = useDeleteAccount();
@@ -48,14 +48,16 @@ export default function DeleteAccountScreen() {
         onPress={dataExport.mutate}
       />
       <OfflineNotice />
-      {account && (
-        <TypedConfirmation
-          account={account}
-          disabled={!isOnline || dataExport.isPending}
-          busy={deletion.isPending}
-          onConfirm={() => deletion.mutate({ receiptKey, erasePostsNow })}
-        />
-      )}
+      <QueryView query={account} skeleton={<Skeleton />}>
+        {member => (
+          <TypedConfirmation
+            account={member}
+            disabled={!isOnline || dataExport.isPending}
+            busy={deletion.isPending}
+            onConfirm={() => deletion.mutate({ receiptKey, erasePostsNow })}
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }

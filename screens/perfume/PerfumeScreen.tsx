@@ -27,8 +27,8 @@ export default function PerfumeScreen({ route }: StackScreenProps<'Perfume'>) {
         {perfume => (
           <PagedList
             query={reviews}
-            onRefresh={() => Promise.all([query.refetch(), reviews.refetch()])}
-            keyOf={review => review.id}
+            headerQueries={[query, similar]}
+            keyExtractor={review => review.id}
             renderItem={({ item }) => <ReviewCard review={item} />}
             empty={<StyledText tone="quiet">{t('discovery.perfume.noReviews')}</StyledText>}
             header={

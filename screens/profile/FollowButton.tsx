@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import OfflineNotice from '../../components/OfflineNotice';
-import { useToast } from '../../contexts/ToastContext';
 import { useMembersOnly } from '../../hooks/useMembersOnly';
 import { useOnline } from '../../hooks/useOnline';
 import { useSetFollowing } from '../../hooks/useProfile';
@@ -9,12 +8,9 @@ import type { Profile } from '../../shared/responses/community';
 
 export default function FollowButton({ profile: { id, followed } }: { profile: Profile }) {
   const { t } = useTranslation();
-  const toast = useToast();
   const isOnline = useOnline();
   const { mutate, isPending } = useSetFollowing(id);
-  const setFollowing = useMembersOnly((following: boolean) =>
-    mutate(following, { onError: toast.showError }),
-  );
+  const setFollowing = useMembersOnly(mutate);
   return (
     <>
       <Button

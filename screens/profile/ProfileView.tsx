@@ -7,6 +7,7 @@ import PerfumeRow from '../../components/perfume/PerfumeRow';
 import QueryView from '../../components/QueryView';
 import ReviewCard from '../../components/reviews/ReviewCard';
 import SegmentedTabs from '../../components/SegmentedTabs';
+import Skeleton from '../../components/Skeleton';
 import {
   PROFILE_LISTS,
   type ProfileList,
@@ -34,11 +35,12 @@ export default function ProfileView({ userId }: { userId: string }) {
       : `${formatNumber(shelfCounts[tab])}\n${t(`common.shelves.${tab}`)}`;
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<Skeleton count={3} className="mx-5 h-28" />}>
       {profile => (
         <PagedList
           query={entries}
-          keyOf={entry => entry.perfumeId}
+          headerQueries={[query]}
+          keyExtractor={entry => entry.perfumeId}
           renderItem={({ item }) =>
             'shelf' in item ? (
               <PerfumeRow perfume={item.perfume} />

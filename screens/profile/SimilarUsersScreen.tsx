@@ -17,7 +17,7 @@ export default function SimilarUsersScreen() {
     >
       <PagedList
         query={members}
-        keyOf={member => member.id}
+        keyExtractor={member => member.id}
         renderItem={({ item }) => <SimilarUserRow member={item} />}
         empty={
           <EmptyState

@@ -16,9 +16,12 @@ import { usePayloadForm } from '../../hooks/usePayloadForm';
 import { COMMENT_LENGTH } from '../../shared/limits';
 import { CommentPayload } from '../../shared/payloads/community';
 import type { Comment } from '../../shared/responses/community';
+import { formatAuthor } from '../../utils/format';
 
 interface CommentComposerProps {
   reviewId: string;
+  /** If true, Send is disabled, and the field is rendered only while it has text to copy. */
+  isReviewUnavailable: boolean;
   replyingTo: Comment | null;
   onCancelReply(): void;
   onSent(): void;
@@ -27,6 +30,7 @@ interface CommentComposerProps {
 
 export default function CommentComposer({
   reviewId,
+  isReviewUnavailable,
   replyingTo,
   onCancelReply,
   onSent,
@@ -46,15 +50,16 @@ export default function CommentComposer({
   });
   const submit = useMembersOnly(form.submit);
 
+  if (isReviewUnavailable && !form.dirty) {
+    return null;
+  }
   return (
     <>
       {isOnline ? <Notice tone="danger" message={form.failure} /> : <OfflineNotice />}
       {replyingTo && (
         <View className="-my-3 flex-row items-center">
           <StyledText variant="label" tone="accent" numberOfLines={1} className="flex-1">
-            {t('community.comment.replyingTo', {
-              name: replyingTo.author?.nickname ?? t('common.deletedUser'),
-            })}
+            {t('community.comment.replyingTo', { name: formatAuthor(replyingTo.author) })}
           </StyledText>
           <IconButton
             icon={X}
@@ -68,6 +73,7 @@ export default function CommentComposer({
         {...form.field('text')}
         ref={ref}
         multiline
+        readOnly={form.isSubmitting}
         hideLabel
         label={t('community.comment.field')}
         placeholder={t('community.comment.field')}
@@ -79,7 +85,7 @@ export default function CommentComposer({
             tone="accent"
             label={t('community.comment.send')}
             busy={form.isSubmitting}
-            disabled={!isOnline || !form.dirty}
+            disabled={!isOnline || !form.dirty || isReviewUnavailable}
             onPress={submit}
           />
         }

@@ -16,7 +16,7 @@ export default function ReportButton(target: PostTarget) {
   const { t } = useTranslation();
   const toast = useToast();
   const isOnline = useOnline();
-  const send = useSendReport();
+  const send = useSendReport(target);
   const [isOpen, setOpen] = useState(false);
   const open = useMembersOnly(() => setOpen(true));
   const form = usePayloadForm({

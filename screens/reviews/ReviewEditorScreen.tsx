@@ -7,8 +7,8 @@ import ReviewForm from './ReviewForm';
 
 function StoredReviewForm({ reviewId }: { reviewId: string }) {
   const query = useReview(reviewId);
-  // A form keeps its first values, so it waits for the server and doesn't start from an old copy.
-  const data = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
+  // Formik reads `initialValues` once, so the form must not mount with cached data.
+  const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
     <QueryView query={{ ...query, data }}>
       {review => <ReviewForm perfumeId={review.perfumeId} review={review} />}

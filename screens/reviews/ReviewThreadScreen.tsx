@@ -5,11 +5,13 @@ import PagedList from '../../components/PagedList';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
+import Skeleton from '../../components/Skeleton';
 import StyledText from '../../components/StyledText';
 import { useToast } from '../../contexts/ToastContext';
 import { useComments } from '../../hooks/useComments';
 import { useReview } from '../../hooks/useReviews';
 import type { StackScreenProps } from '../../navigation/types';
+import { isNotFoundOrForbidden } from '../../services/apiError';
 import type { Comment } from '../../shared/responses/community';
 import CommentCard from './CommentCard';
 import CommentComposer from './CommentComposer';
@@ -44,6 +46,7 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
           <CommentComposer
             ref={input}
             reviewId={reviewId}
+            isReviewUnavailable={isNotFoundOrForbidden(review.error)}
             replyingTo={replyingTo}
             onCancelReply={() => setReplyingTo(null)}
             onSent={finishComment}
@@ -51,11 +54,12 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
         )
       }
     >
-      <QueryView query={review}>
+      <QueryView query={review} skeleton={<Skeleton count={3} className="mx-5 h-28" />}>
         {shown => (
           <PagedList
             query={comments}
-            keyOf={comment => comment.id}
+            headerQueries={[review]}
+            keyExtractor={comment => comment.id}
             renderItem={({ item }) => <CommentCard comment={item} onReply={startReply} />}
             empty={<StyledText tone="quiet">{t('community.comment.none')}</StyledText>}
             header={

@@ -30,8 +30,9 @@ export default function SearchResults({ filter, onClear }: SearchResultsProps) {
   return (
     <PagedList
       query={results}
-      keyOf={perfume => perfume.id}
+      keyExtractor={perfume => perfume.id}
       renderItem={renderResult}
+      keyboardDismissMode="on-drag"
       skeleton={<Skeleton count={4} className="h-[102px]" />}
       empty={
         <EmptyState

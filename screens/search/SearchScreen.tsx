@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Screen from '../../components/Screen';
 import FilterChips from '../../components/search/FilterChips';
 import SearchField from '../../components/search/SearchField';
-import { useSettledText } from '../../hooks/useSettledText';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import type { TabScreenProps } from '../../navigation/types';
 import type { PerfumeFilter } from '../../shared/payloads/search';
 import SearchResults from './SearchResults';
@@ -13,7 +13,7 @@ export default function SearchScreen({ navigation, route }: TabScreenProps<'Sear
   const { t } = useTranslation();
   const filter = route.params?.filter ?? {};
   const setFilter = (changed: PerfumeFilter) => navigation.setParams({ filter: changed });
-  const settled = { ...filter, q: useSettledText(filter.q) };
+  const settled = { ...filter, q: useDebouncedText(filter.q) };
   return (
     <Screen title={t('common.tabs.Search')} scroll={false}>
       <View className="gap-1 px-5 pb-1">

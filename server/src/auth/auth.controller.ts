@@ -6,7 +6,7 @@ import {
   SignInPayload,
 } from '../../../shared/payloads/accounts';
 import { RequestLanguage } from '../common/language';
-import { OpenTo, SignInId } from './access';
+import { CallerId, OpenTo, SignInId } from './access';
 import { AuthService } from './auth.service';
 import { MailedCodesService } from './mailed-codes.service';
 import { TokensService } from './tokens.service';
@@ -42,7 +42,7 @@ export class AuthController {
 
   @Post('signout')
   @HttpCode(HttpStatus.NO_CONTENT)
-  signOut(@SignInId() signInId: string) {
-    return this.tokens.endSignIn(signInId);
+  signOut(@CallerId() memberId: string, @SignInId() signInId: string) {
+    return this.tokens.endSignIn(memberId, signInId);
   }
 }

@@ -36,8 +36,8 @@ export class TokensService {
     return this.issue(tx, { id, role, signInId });
   }
 
-  async endSignIn(signInId: string): Promise<void> {
-    await this.database.orm.delete(SignIn, { id: signInId });
+  async endSignIn(memberId: string, signInId: string): Promise<void> {
+    await this.database.asMember(memberId, tx => tx.orm.delete(SignIn, { id: signInId }));
   }
 
   /** Asks the database each time, so a sign-out, demotion or deletion holds in every process. */

@@ -1,9 +1,10 @@
 import { jwtDecode } from 'jwt-decode';
 import { DAY, MINUTE } from '../../../shared/durations';
 import { apiForSuite } from '../../../test/server/test-api';
+import { addTripwires, interleave } from '../../../test/server/tripwire';
 import { TokensService } from './tokens.service';
 
-const api = apiForSuite();
+const api = apiForSuite({ prepare: addTripwires });
 
 const refresh = ({ refreshToken }) => api.guest.post('/auth/refresh').send({ refreshToken });
 const refreshed = async tokens => (await refresh(tokens).expect(200)).body;
@@ -63,6 +64,17 @@ test('signing out ends both tokens, on open routes too', async () => {
   await member.post('/auth/signout').expect(204);
   await refresh(member.tokens).expect(401);
   expect(await statusWith(member.tokens, `/perfumes/${await api.addPerfume()}`)).toBe(401);
+});
+
+test('signing out during a refresh revokes the new refresh token', async () => {
+  const member = await api.signUp();
+  const [newTokens] = await interleave(
+    api.database,
+    ['refresh_tokens'],
+    () => refreshed(member.tokens),
+    () => member.post('/auth/signout').expect(204),
+  );
+  await refresh(newTokens).expect(401);
 });
 
 test('a token with changed claims is refused', async () => {

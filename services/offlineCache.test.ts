@@ -4,19 +4,20 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { DAY } from '../shared/durations';
+import { ApiError } from './apiError';
 import { CACHE_KEYS } from './cacheKeys';
-import { offlineCacheIn } from './offlineCache';
+import { createPersistOptions } from './offlineCache';
 import { createQueryClient } from './queryClient';
 import { PersonalStorage } from './storage';
 
 const storage = new PersonalStorage();
 
 const save = queryClient =>
-  persistQueryClientSave({ queryClient, ...offlineCacheIn(storage, () => 'amber') });
+  persistQueryClientSave({ queryClient, ...createPersistOptions(storage, () => 'amber') });
 
 async function restore(owner = 'amber') {
   const queryClient = createQueryClient();
-  await persistQueryClientRestore({ queryClient, ...offlineCacheIn(storage, () => owner) });
+  await persistQueryClientRestore({ queryClient, ...createPersistOptions(storage, () => owner) });
   return key => queryClient.getQueryData(key);
 }
 
@@ -71,6 +72,21 @@ test('the last good answer is kept after a failed fetch, and the moderators’ q
 
   expect(restored(CACHE_KEYS.banners)).toBe('good');
   expect(restored(CACHE_KEYS.adminReports.in('open'))).toBeUndefined();
+});
+
+test('a query that failed with not_found is not persisted', async () => {
+  const client = createQueryClient();
+  const queryKey = CACHE_KEYS.profile.detail('iris');
+  client.setQueryData(queryKey, 'iris’s profile');
+  await client.prefetchQuery({
+    queryKey,
+    queryFn: () => Promise.reject(new ApiError('not_found')),
+    staleTime: 0,
+  });
+
+  await save(client);
+
+  expect((await restore())(queryKey)).toBeUndefined();
 });
 
 test('a member’s cache is thrown away if the app opens without their tokens', async () => {

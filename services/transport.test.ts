@@ -4,8 +4,6 @@ import { createTransport } from './transport';
 
 const send = createTransport(API_URL, () => 'fr');
 
-afterEach(() => jest.useRealTimers());
-
 test('a query keeps its text, joins its lists and drops its empty values', async () => {
   const server = scriptApi({ 'GET /perfumes': null });
   const query = { q: 'D&G #1+', notes: ['oud', 'rose'], moods: [], genderLean: undefined, page: 2 };
@@ -28,8 +26,7 @@ test('an upload leaves its content type to the platform, which adds the boundary
   expect(headers).not.toHaveProperty('Content-Type');
 });
 
-test('a request that is never answered times out', async () => {
-  jest.useFakeTimers();
+test('a request without a response times out', async () => {
   scriptApi({
     'GET /me': ({ signal }) => once(signal, 'abort').then(() => signal.throwIfAborted()),
   });

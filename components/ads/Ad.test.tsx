@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, Text } from 'react-native';
 import { aPerfume } from '../../test/app/perfumes';
-import { press, renderApp } from '../../test/app/renderApp';
+import { pressControl, renderApp } from '../../test/app/renderApp';
 import { pageOf } from '../../test/app/scriptedApi';
 
 let slot;
@@ -46,7 +46,7 @@ test('a provider that throws loses its slot and nothing else', async () => {
 test('Search has a slot after every 20 results', async () => {
   const results = Array.from({ length: 45 }, (_, index) => aPerfume({ name: `No. ${index + 1}` }));
   await renderApp({ adSlot: Provider, answers: { 'GET /perfumes': pageOf(results) } });
-  await press('Search', 'tab');
+  await pressControl('Search', 'tab');
   await screen.findByText('No. 1');
 
   const list = screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView');

@@ -1,33 +1,40 @@
 import { screen } from '@testing-library/react-native';
 import { anAccount, tokensFor } from '../../test/app/members';
-import { fill, openSettings, press, renderApp, setConnected } from '../../test/app/renderApp';
-import { refusal } from '../../test/app/scriptedApi';
+import { aPerfume } from '../../test/app/perfumes';
+import {
+  fill,
+  openSettings,
+  pressControl,
+  renderApp,
+  setConnected,
+} from '../../test/app/renderApp';
+import { pageOf, refusal } from '../../test/app/scriptedApi';
 
 const account = anAccount();
 const tokens = tokensFor(account);
+const signInResponses = {
+  'POST /auth/code': null,
+  'POST /auth/signin': tokens,
+  'GET /me': account,
+};
 
 async function openSignIn(answers) {
   const app = await renderApp({
-    answers: {
-      'POST /auth/code': null,
-      'POST /auth/signin': tokens,
-      'GET /me': account,
-      ...answers,
-    },
+    answers: { ...signInResponses, ...answers },
   });
   await openSettings();
-  await press('Sign in');
+  await pressControl('Sign in');
   return app;
 }
 
 async function askForCode(email = account.email) {
   await fill('Email', email);
-  await press('Send me a code');
+  await pressControl('Send me a code');
 }
 
 async function enterCode(code = '123456') {
   await fill('Six-digit code', code);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 test('a returning member signs in and is back where they were', async () => {
@@ -53,24 +60,24 @@ test('a new member chooses a nickname that is neither reserved nor taken', async
   await enterCode();
 
   await fill('Nickname', 'Deleted user');
-  await press('Continue');
+  await pressControl('Continue');
   expect(await screen.findByText('This nickname is reserved.')).toBeVisible();
 
   await fill('Nickname', 'iris');
-  await press('Continue');
+  await pressControl('Continue');
   expect(await screen.findByText('That nickname is taken. Try another.')).toBeVisible();
 
   api.answer({ 'PUT /me/nickname': account });
   await fill('Nickname', account.nickname);
-  await press('Continue');
+  await pressControl('Continue');
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeVisible();
 });
 
 test('a member who quit before choosing a nickname is asked again', async () => {
   await renderApp({ account: { ...account, nickname: null } });
 
-  await press('Profile', 'tab');
-  await press('Choose a nickname');
+  await pressControl('Profile', 'tab');
+  await pressControl('Choose a nickname');
 
   expect(await screen.findByLabelText('Nickname')).toBeVisible();
 });
@@ -104,11 +111,11 @@ test('after a wrong code, a new one can be sent or the address corrected', async
   await enterCode();
   expect(await screen.findByText('That code is wrong or has expired.')).toBeVisible();
 
-  await press('Send a new code');
+  await pressControl('Send a new code');
   expect(await screen.findByText('A new code is on its way.')).toBeVisible();
   expect(api.requestsTo('POST /auth/code')).toHaveLength(2);
 
-  await press('Use another address');
+  await pressControl('Use another address');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(account.email);
 });
 
@@ -118,4 +125,26 @@ test('offline, no code can be asked for', async () => {
   await setConnected(false);
 
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeDisabled();
+});
+
+test('a deferred action uses the member’s data when the keychain write fails', async () => {
+  const perfume = aPerfume();
+  const { device } = await renderApp({
+    answers: {
+      ...signInResponses,
+      'GET /perfumes/trending': pageOf([perfume]),
+      [`GET /perfumes/${perfume.id}`]: ({ headers }) => ({
+        ...perfume,
+        ownReviewId: headers.Authorization ? 'own' : null,
+      }),
+    },
+  });
+  device.tokenStore.write = () => Promise.reject(new Error('Locked'));
+  await pressControl(/Essai/);
+  await pressControl('Write review');
+
+  await askForCode();
+  await enterCode();
+
+  expect(await screen.findByRole('heading', { name: 'Edit review' })).toBeVisible();
 });

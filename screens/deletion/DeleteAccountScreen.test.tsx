@@ -4,7 +4,7 @@ import { anAccount } from '../../test/app/members';
 import {
   fill,
   openSettings,
-  press,
+  pressControl,
   renderApp,
   setConnected,
   storedText,
@@ -30,7 +30,7 @@ async function openDeletion(answers, member = account) {
     },
   });
   await openSettings();
-  await press('Delete account');
+  await pressControl('Delete account');
   const asked = () => app.api.requestsTo('DELETE /me').map(({ body }) => body);
   const answerCheck = answer =>
     app.api.answer({ [`GET /deletions/${asked()[0].receiptKey}`]: answer });
@@ -39,7 +39,7 @@ async function openDeletion(answers, member = account) {
 
 async function confirm() {
   await fill('Nickname', account.nickname);
-  await press('Delete my account');
+  await pressControl('Delete my account');
 }
 
 const deleteButton = () => screen.getByRole('button', { name: 'Delete my account' });
@@ -53,7 +53,7 @@ test('the screen says what goes now and what goes later, with the member’s cou
     screen.getByText('6 reviews and 1,100 comments. Until then they show “Deleted user”.'),
   ).toBeVisible();
 
-  await press('Erase my posts now too', 'switch');
+  await pressControl('Erase my posts now too', 'switch');
   expect(screen.getByText('Also 6 reviews and 1,100 comments.')).toBeVisible();
   expect(screen.queryByText(/Deleted user/)).toBeNull();
 
@@ -61,6 +61,17 @@ test('the screen says what goes now and what goes later, with the member’s cou
   expect(asked()).toEqual([
     { erasePostsNow: true, receiptKey: expect.stringMatching(/^[\da-f]{32}$/) },
   ]);
+});
+
+test('retrying a failed account request enables the confirmation', async () => {
+  const { api } = await openDeletion({ 'GET /me': lostConnection });
+  await screen.findByText(/couldn’t reach/);
+
+  api.answer({ 'GET /me': account });
+  await pressControl('Try again');
+  await fill('Nickname', account.nickname);
+
+  expect(deleteButton()).toBeEnabled();
 });
 
 test('the button needs the nickname and a connection', async () => {
@@ -82,20 +93,20 @@ test('a member without a nickname confirms with their email', async () => {
   await openDeletion({}, { ...account, nickname: null });
 
   await fill('Email', account.email);
-  await press('Delete my account');
+  await pressControl('Delete my account');
 
   expect(await screen.findByText('Your account is deleted')).toBeVisible();
 });
 
 test('after deletion the device holds nothing personal, and the receipt links to its page', async () => {
   const { device, asked } = await openDeletion();
-  await press('Download my data first');
+  await pressControl('Download my data first');
   await waitFor(async () => expect(await storedText()).toMatch(/marker/i));
   await waitFor(() => expect(JSON.parse(device.writtenFiles[0].content)).toEqual({ account }));
   Linking.openURL.mockResolvedValue();
 
   await confirm();
-  await press('Check on the deletion');
+  await pressControl('Check on the deletion');
 
   const [{ receiptKey }] = asked();
   expect(Linking.openURL).toHaveBeenCalledWith(
@@ -104,7 +115,7 @@ test('after deletion the device holds nothing personal, and the receipt links to
   expect(device).toMatchObject({ keychain: null, writtenFiles: [] });
   expect(await storedText()).not.toMatch(/marker/i);
 
-  await press('Done');
+  await pressControl('Done');
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
   expect(await storedText()).not.toContain(receiptKey);
 });
@@ -128,7 +139,7 @@ test('an app that is killed while it waits finds out at the next launch', async 
   expect(device.keychain).not.toBeNull();
 
   answerCheck(erased);
-  await press('Try again');
+  await pressControl('Try again');
   expect(await screen.findByText('Your account is deleted')).toBeVisible();
   expect(device.keychain).toBeNull();
 });
@@ -139,7 +150,7 @@ test('if the server does not know the key, nothing was deleted, and a retry uses
   expect(await screen.findByText('Nothing was deleted')).toBeVisible();
 
   api.answer({ 'DELETE /me': erased });
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Your account is deleted')).toBeVisible();
   expect(asked()).toEqual([asked()[0], asked()[0]]);
@@ -151,7 +162,7 @@ test('a retry whose answer is lost too is checked again', async () => {
   await screen.findByText('Nothing was deleted');
 
   answerCheck(erased);
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Your account is deleted')).toBeVisible();
 });
@@ -160,7 +171,7 @@ test('a member whose deletion failed can keep their account', async () => {
   const { relaunch } = await openDeletion({ 'DELETE /me': refusal('unavailable') });
   await confirm();
 
-  await press('Keep my account');
+  await pressControl('Keep my account');
   await relaunch();
   await openSettings();
 

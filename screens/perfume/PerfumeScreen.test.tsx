@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { LinearGradient } from 'react-native-svg';
 import { aPerfume } from '../../test/app/perfumes';
-import { press, renderApp } from '../../test/app/renderApp';
+import { pressControl, renderApp } from '../../test/app/renderApp';
 import { pageOf } from '../../test/app/scriptedApi';
 import { FAMILY_COLORS } from '../../theme/colors';
 
@@ -19,7 +19,7 @@ async function showOnHome(fields) {
 
 async function openPerfume(fields) {
   await showOnHome(fields);
-  await press(/Essai/);
+  await pressControl(/Essai/);
   await screen.findByText('Write review');
 }
 
@@ -73,7 +73,7 @@ test('a double tap opens the page once', async () => {
     fireEvent.press(tile);
     fireEvent.press(tile);
   });
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Trending this week')).toBeVisible();
 });

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
 import { anAccount } from '../../test/app/members';
 import { aPerfume } from '../../test/app/perfumes';
-import { press, renderApp, setConnected } from '../../test/app/renderApp';
+import { pressControl, pullToRefresh, renderApp, setConnected } from '../../test/app/renderApp';
 import { lostConnection } from '../../test/app/scriptedApi';
 
 const [iris, rose, fig, oud] = ['Iris', 'Rose', 'Fig', 'Oud'].map(name =>
@@ -38,7 +37,7 @@ async function openPicks() {
       [`DELETE /me/dismissals/${iris.id}`]: null,
     },
   });
-  await press('For you', 'tab');
+  await pressControl('For you', 'tab');
   await expectPicks('Iris', 'Rose');
   await screen.findByRole('button', { name: 'Refresh', disabled: false });
   api.answer(picking(fig, oud));
@@ -48,8 +47,8 @@ async function openPicks() {
 test('a member without a result is asked to take the test', async () => {
   const { api } = await renderApp({ account: anAccount() });
 
-  await press('For you', 'tab');
-  await press('Take the taste test');
+  await pressControl('For you', 'tab');
+  await pressControl('Take the taste test');
 
   expect(await screen.findByText('1 of 16', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(api.requestsTo('GET /me/recommendations')).toEqual([]);
@@ -63,18 +62,18 @@ test('a discontinued pick carries its badge', async () => {
 });
 
 test.each([
-  ['the button is pressed', () => press('Refresh')],
+  ['the button is pressed', () => pressControl('Refresh')],
+  ['it is pulled', pullToRefresh],
   [
-    'it is pulled',
-    () => act(async () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh')),
+    'it is reopened',
+    () => pressControl('Search', 'tab').then(() => pressControl('For you', 'tab')),
   ],
-  ['it is reopened', () => press('Search', 'tab').then(() => press('For you', 'tab'))],
-])('shelving a pick leaves the list as it is until %s', async (_, renew) => {
+])('shelving a pick does not change the list until %s', async (_, refreshPicks) => {
   await openPicks();
 
   await pressFirst('checkbox', 'Wishlist');
-  await press(/Because Iris/);
-  await press('Back');
+  await pressControl(/Because Iris/);
+  await pressControl('Back');
   await setConnected(false);
   await setConnected(true);
   await screen.findByRole('button', { name: 'Refresh', disabled: false });
@@ -82,7 +81,7 @@ test.each([
   expect(shownPicks()).toEqual(['Iris', 'Rose']);
   expect(first('checkbox', 'Wishlist')).toBeChecked();
 
-  await renew();
+  await refreshPicks();
   await expectPicks('Fig', 'Oud');
 });
 
@@ -92,20 +91,30 @@ test('"Not for me" replaces that pick alone, and undo puts it back', async () =>
   await pressFirst('button', 'Not for me');
   await expectPicks('Fig', 'Rose');
 
-  await press('Undo');
+  await pressControl('Undo');
   await expectPicks('Iris', 'Rose');
   expect(api.requestsTo(`DELETE /me/dismissals/${iris.id}`)).toHaveLength(1);
 });
 
-test('a dismissed pick that nothing can replace leaves, and can come back', async () => {
-  const api = await openPicks();
-  api.answer(picking(rose));
+describe.each([
+  ['no replacement exists', picking(rose)],
+  ['the replacement request fails', { 'GET /me/recommendations': lostConnection }],
+])('when %s', (_, responses) => {
+  beforeEach(async () => {
+    const api = await openPicks();
+    api.answer(responses);
+    await pressFirst('button', 'Not for me');
+  });
 
-  await pressFirst('button', 'Not for me');
-  await expectPicks('Rose');
+  test('the dismissed pick is removed', async () => {
+    await expectPicks('Rose');
+  });
 
-  await press('Undo');
-  await expectPicks('Iris', 'Rose');
+  test('Undo restores the dismissed pick', async () => {
+    await pressControl('Undo');
+
+    await expectPicks('Iris', 'Rose');
+  });
 });
 
 test.each([

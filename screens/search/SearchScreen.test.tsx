@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { aPerfume } from '../../test/app/perfumes';
-import { fill, press, renderApp, setConnected, storedText } from '../../test/app/renderApp';
+import { fill, pressControl, renderApp, setConnected, storedText } from '../../test/app/renderApp';
 import { heldAnswer, lostConnection, pageOf } from '../../test/app/scriptedApi';
 
 const finding = name => pageOf([aPerfume({ name })]);
 
 async function openSearch(results = finding('Everything')) {
   const { api } = await renderApp({ answers: { 'GET /perfumes': results } });
-  await press('Search', 'tab');
+  await pressControl('Search', 'tab');
   return api;
 }
 
@@ -17,11 +17,11 @@ const expectAsked = (api, query) =>
   );
 
 async function choose(facet, ...options) {
-  await press(facet);
+  await pressControl(facet);
   for (const option of options) {
-    await press(option, 'checkbox');
+    await pressControl(option, 'checkbox');
   }
-  await press('Done');
+  await pressControl('Done');
 }
 
 test('a slow earlier answer never replaces a later one', async () => {
@@ -55,7 +55,7 @@ test('moods add up, a gender lean replaces the one before, and a chip removes it
   await fill('Search perfumes', 'noir');
   await choose('Mood', 'Calm', 'Cosy');
   await choose('Gender', 'Feminine', 'Shared');
-  await press('Include discontinued', 'checkbox');
+  await pressControl('Include discontinued', 'checkbox');
   await expectAsked(api, {
     q: 'noir',
     moods: 'calm,cosy',
@@ -63,8 +63,8 @@ test('moods add up, a gender lean replaces the one before, and a chip removes it
     discontinued: 'true',
   });
 
-  await press('Calm', 'checkbox');
-  await press('Shared', 'checkbox');
+  await pressControl('Calm', 'checkbox');
+  await pressControl('Shared', 'checkbox');
   await expectAsked(api, { q: 'noir', moods: 'cosy', discontinued: 'true' });
 });
 
@@ -77,7 +77,7 @@ test('offline, undoing a filter brings back the saved results', async () => {
   expect(screen.getByText('You’re offline')).toBeVisible();
   expect(screen.queryByText('Everything')).toBeNull();
 
-  await press('Calm', 'checkbox');
+  await pressControl('Calm', 'checkbox');
   expect(screen.getByText('Everything')).toBeVisible();
 });
 
@@ -86,7 +86,18 @@ test('a failed search can be tried again', async () => {
   await screen.findByText(/couldn’t reach/);
 
   api.answer({ 'GET /perfumes': finding('Found') });
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Found')).toBeVisible();
+});
+
+test('typing after Clear does not show the results of the cleared text', async () => {
+  await openSearch(({ query }) => finding(`For ${query.q}`));
+  await fill('Search perfumes', 'rose');
+  await screen.findByText('For rose');
+
+  await pressControl('Clear text');
+  await fill('Search perfumes', 'o');
+
+  expect(screen.queryByText('For rose')).toBeNull();
 });

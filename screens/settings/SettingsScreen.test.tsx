@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { anAccount } from '../../test/app/members';
-import { fill, openSettings, press, renderApp, storedText } from '../../test/app/renderApp';
+import { fill, openSettings, pressControl, renderApp, storedText } from '../../test/app/renderApp';
 import { lostConnection, refusal } from '../../test/app/scriptedApi';
 
 const account = anAccount();
@@ -15,12 +15,12 @@ test('a changed nickname is not left behind without a question', async () => {
   await inSettings();
   await fill('Nickname', 'iris');
 
-  await press('Back');
-  await press('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('iris');
 
-  await press('Back');
-  await press('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
   expect(screen.queryByLabelText('Nickname')).toBeNull();
 });
 
@@ -28,7 +28,7 @@ test('refused photo access uploads nothing and says why', async () => {
   const { api, device } = await inSettings();
   device.pickPhoto.mockResolvedValue({ outcome: 'refused' });
 
-  await press('Change photo');
+  await pressControl('Change photo');
 
   expect(await screen.findByText(/no access to your photos/)).toBeVisible();
   expect(api.requestsTo('POST /me/avatar')).toEqual([]);
@@ -37,7 +37,7 @@ test('refused photo access uploads nothing and says why', async () => {
 test('a failed upload says why', async () => {
   await inSettings({ answers: { 'POST /me/avatar': refusal('invalid_image') } });
 
-  await press('Change photo');
+  await pressControl('Change photo');
 
   expect(await screen.findByText('That picture can’t be used. Try another.')).toBeVisible();
 });
@@ -68,8 +68,8 @@ test.each([
   const { api, device } = await inSettings({ answers: { 'POST /auth/signout': answer } });
   await waitFor(async () => expect(await storedText()).toContain(account.id));
 
-  await press('Sign out');
-  await press('Yes, sign out');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   expect(api.requestsTo('POST /auth/signout')).toHaveLength(1);

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { anAccount } from '../../test/app/members';
-import { press, renderApp, setConnected, storedText } from '../../test/app/renderApp';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  setConnected,
+  storedText,
+} from '../../test/app/renderApp';
 import { lostConnection } from '../../test/app/scriptedApi';
 
 const account = anAccount();
@@ -12,19 +18,18 @@ const result = {
 };
 
 const option = choice => screen.getAllByRole('button', { name: /\w\. \w/ })['AB'.indexOf(choice)];
-const pass = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const tap = choice => act(async () => fireEvent.press(option(choice)));
 
 async function answer(choices) {
   for (const choice of choices) {
-    await pass(500);
+    await advanceTimers(500);
     await tap(choice);
   }
 }
 
 async function openTest() {
-  await press('For you', 'tab');
-  await press('Take the taste test');
+  await pressControl('For you', 'tab');
+  await pressControl('Take the taste test');
   await screen.findByRole('progressbar', { name: 'Taste test' });
 }
 
@@ -37,18 +42,16 @@ async function inTest(options) {
   };
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
-
 test('a tap moves on at once, and the second half of a double tap answers nothing', async () => {
   await inTest();
 
   await answer('A');
   expect(screen.getByText('2 of 16')).toBeVisible();
 
-  await pass(350);
+  await advanceTimers(350);
   expect(option('A')).toBeDisabled();
   await tap('A');
-  await pass(1000);
+  await advanceTimers(1000);
   expect(screen.getByText('2 of 16')).toBeVisible();
   expect(option('A')).toBeEnabled();
 });
@@ -57,7 +60,7 @@ test('a double tap on the last question cannot land on the result', async () => 
   const { sent } = await inTest();
   await answer('A'.repeat(16));
 
-  await pass(350);
+  await advanceTimers(350);
   expect(sent()).toEqual(['A'.repeat(16)]);
   expect(screen.queryByText('Retake test')).toBeNull();
 
@@ -68,7 +71,7 @@ test('Back shows the earlier answer, and a changed one is what is sent', async (
   const { sent } = await inTest();
   await answer('AB');
 
-  await press('Back');
+  await pressControl('Back');
   expect(option('B')).toHaveAccessibleName(/^An old forest.*Your answer$/);
 
   await answer('A' + 'B'.repeat(14));
@@ -79,8 +82,8 @@ test('Back shows the earlier answer, and a changed one is what is sent', async (
 test('the test resumes at the first unanswered question, also after going back', async () => {
   const { relaunch, sent } = await inTest();
   await answer('ABA');
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
   await answer('A');
 
   await relaunch();
@@ -92,11 +95,11 @@ test('the test resumes at the first unanswered question, also after going back',
 
 test('Back on the first question leaves the test, and so does Finish later on any', async () => {
   await inTest();
-  await press('Back');
+  await pressControl('Back');
   await openTest();
   await answer('AB');
 
-  await press('Finish later');
+  await pressControl('Finish later');
   await openTest();
 
   expect(screen.getByText('3 of 16')).toBeVisible();
@@ -121,7 +124,7 @@ test('a failed submit says why, and keeps the draft until one succeeds', async (
   api.answer({ 'POST /tests': result });
   await relaunch();
   await openTest();
-  await press('Reveal my card');
+  await pressControl('Reveal my card');
 
   expect(await screen.findByText('Retake test')).toBeVisible();
   expect(sent()).toEqual(['AB'.repeat(8), 'AB'.repeat(8)]);
@@ -135,17 +138,17 @@ test('answers given offline are not queued, and wait for the member to send them
   expect(screen.getByRole('button', { name: 'Reveal my card' })).toBeDisabled();
 
   await setConnected(true);
-  await pass(1000);
+  await advanceTimers(1000);
   expect(sent()).toEqual([]);
 
-  await press('Reveal my card');
+  await pressControl('Reveal my card');
   await screen.findByText('Retake test');
   expect(sent()).toEqual(['B'.repeat(16)]);
 });
 
 test('a draft that cannot be stored says so, and the test goes on', async () => {
   await inTest();
-  await pass(5000);
+  await advanceTimers(5000);
   jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('The disk is full.'));
 
   await tap('A');
@@ -159,11 +162,11 @@ test('a card that cannot be captured says so, and can be shared at the next try'
   await answer('A'.repeat(16));
   device.cardCapture.toPng.mockRejectedValueOnce(new Error('The card could not be captured.'));
 
-  await press('Share card');
+  await pressControl('Share card');
   expect(await screen.findByText(/card couldn’t be shared/)).toBeOnTheScreen();
   expect(device.writtenFiles).toEqual([]);
 
-  await press('Share card');
+  await pressControl('Share card');
   expect(device.writtenFiles).toMatchObject([
     { name: 'scentiform-FLCQ.png', mimeType: 'image/png' },
   ]);

@@ -1,9 +1,6 @@
 import { PixelRatio } from 'react-native';
 import { cardCapture } from './cardCapture';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('the card is mounted at 1080 pixels and captured at its own size', async () => {
   const toDataURL = jest.fn(done => done('cG5n'));
 

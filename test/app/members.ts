@@ -13,6 +13,15 @@ export const anAccount = (fields = {}) => ({
   ...fields,
 });
 
+export const createProfile = account => ({
+  ...account,
+  followerCount: 0,
+  followingCount: 0,
+  reviewCount: 0,
+  shelfCounts: { owned: 0, wishlist: 0, tried: 0 },
+  followed: false,
+});
+
 /** Unsigned, since the app only reads the claims. */
 export function tokensFor({ id, role }, issuedAt = Date.now()) {
   const iat = Math.floor(issuedAt / 1000);

@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import App from '../../App';
 import { DEVICE_KEYS } from '../../services/storage';
-import { stopCacheTimers } from './cacheTimers';
 import { tokensFor } from './members';
 import { memoryDevice } from './memoryDevice';
 import { API_URL, pageOf, refusal, scriptApi } from './scriptedApi';
 
-/** Launches the real app against scripted answers: for a guest, or signed in to `account`. */
+/** Launches the real app against a scripted API: for a guest, or signed in to `account`. */
 export async function renderApp({ account, answers, device = memoryDevice(), adSlot } = {}) {
   const api = scriptApi({
     'GET /me': account,
@@ -23,32 +23,40 @@ export async function renderApp({ account, answers, device = memoryDevice(), adS
     await device.tokenStore.write(tokensFor(account));
   }
 
-  async function launch() {
+  async function launchApp() {
     device.hideSplash.mockClear();
     render(<App apiUrl={API_URL} device={device} adSlot={adSlot} />);
     await waitFor(() => expect(device.hideSplash).toHaveBeenCalled());
   }
 
-  await launch();
+  await launchApp();
   return {
     api,
     device,
     async relaunch() {
       screen.unmount();
-      stopCacheTimers();
-      await launch();
+      // Simulates process exit: a throttled cache write must not run during the next launch.
+      jest.clearAllTimers();
+      await launchApp();
     },
   };
 }
 
-export async function press(name, role = 'button') {
-  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
-  await act(async () => {});
+export const advanceTimers = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await advanceTimers(1);
 }
 
 export async function fill(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  await advanceTimers(1);
 }
 
 /** Null is a phone's "unknown" state. */
@@ -59,6 +67,6 @@ export const storedText = async () =>
   JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
 
 export async function openSettings() {
-  await press('Profile', 'tab');
-  await press('Settings');
+  await pressControl('Profile', 'tab');
+  await pressControl('Settings');
 }

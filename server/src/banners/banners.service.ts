@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import { IsNull } from 'typeorm';
 import { MAX_BANNERS } from '../../../shared/limits';
 import type { BannerPayload } from '../../../shared/payloads/admin';
 import type { Page } from '../../../shared/responses/common';
@@ -9,8 +8,8 @@ import { ApiError, orNotFound } from '../common/api-error';
 import { onlyPage } from '../common/paging';
 import { Database } from '../database/database';
 import type { Queries } from '../database/queries';
-import { dropImagesIfUnused } from '../images/drop-unused-images';
 import { Image } from '../images/entities/image.entity';
+import { lockUnownedImage } from '../images/lock-image';
 import { ImagesService } from '../images/images.service';
 import { normaliseImage } from '../images/normalise-image';
 import { BannerEntity } from './entities/banner.entity';
@@ -46,14 +45,12 @@ export class BannersService {
   }
 
   update(moderatorId: string, id: string, payload: BannerPayload): Promise<Banner> {
-    return this.change(moderatorId, async (tx, banners) => {
+    return this.change(moderatorId, (tx, banners) => {
       const stored = orNotFound(
         banners.find(banner => banner.id === id),
         'banner',
       );
-      const saved = await this.save(tx, { ...stored, ...payload });
-      await dropImagesIfUnused(tx, [stored.imageId]);
-      return saved;
+      return this.save(tx, { ...stored, ...payload });
     });
   }
 
@@ -81,8 +78,7 @@ export class BannersService {
   }
 
   private async save(tx: Queries, banner: BannerEntity): Promise<Banner> {
-    // Never somebody's avatar, which must be free to go with their account.
-    orNotFound(await tx.orm.existsBy(Image, { id: banner.imageId, ownerId: IsNull() }), 'image');
+    orNotFound(await lockUnownedImage(tx, banner.imageId), 'image');
     await tx.orm.upsert(BannerEntity, banner, ['id']);
     return this.withImageUrl(banner);
   }

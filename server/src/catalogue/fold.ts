@@ -1,5 +1,17 @@
 /** Letters that Unicode does not decompose into a base and an accent. */
-const PLAIN_LETTERS: Record<string, string> = { æ: 'ae', œ: 'oe', ø: 'o', ß: 'ss', ł: 'l', ı: 'i' };
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ß: 'ss',
+  ł: 'l',
+  ı: 'i',
+  ð: 'd',
+  đ: 'd',
+  þ: 'th',
+  ħ: 'h',
+};
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /** The words of a text, without case, accents or punctuation. */
 export function foldWords(text: string): string[] {
@@ -9,7 +21,7 @@ export function foldWords(text: string): string[] {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[æœøßłı]/g, letter => PLAIN_LETTERS[letter]);
+    .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter]);
   return plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 

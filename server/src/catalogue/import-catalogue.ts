@@ -1,7 +1,6 @@
 import { dirname } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../database/database';
-import { dropImagesIfUnused } from '../images/drop-unused-images';
 import { noteSpellings } from './facts';
 import { groupBy } from './group-by';
 import { type ListedPerfume, mergedFacts } from './merging/listings';
@@ -76,11 +75,6 @@ export async function importCatalogue(
       await tx.rows('ANALYZE brands, notes, perfumes');
       await tx.rows('UPDATE catalogue_version SET version = version + 1');
     }
-    const oldAndNew = [...stored.flatMap(perfume => perfume.listings), ...pictured.rows];
-    await dropImagesIfUnused(
-      tx,
-      oldAndNew.flatMap(({ facts }) => facts.imageId ?? []),
-    );
 
     return {
       ...countChanges(new Map(stored.map(perfume => [perfume.id, perfume])), merge.touched),

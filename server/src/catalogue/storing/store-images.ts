@@ -4,6 +4,7 @@ import { join, resolve, sep } from 'node:path';
 import { MAX_UPLOAD_BYTES } from '../../../../shared/limits';
 import { ApiError } from '../../common/api-error';
 import type { Queries } from '../../database/queries';
+import { lockUnownedImage } from '../../images/lock-image';
 import { normaliseImage } from '../../images/normalise-image';
 import { RowError } from '../reading/layout';
 import type { CatalogueRow, Remark } from '../reading/read-catalogue';
@@ -27,7 +28,7 @@ function imageIdOf(bytes: Buffer): string {
 
 async function storeImage(tx: Queries, bytes: Buffer): Promise<string> {
   const id = imageIdOf(bytes);
-  if (!(await tx.first('SELECT id FROM images WHERE id = $1', [id]))) {
+  if (!(await lockUnownedImage(tx, id))) {
     const jpeg = await normaliseImage(bytes, 'perfume');
     await tx.rows('INSERT INTO images (id, jpeg) VALUES ($1, $2)', [id, jpeg]);
   }

@@ -5,7 +5,7 @@ import { runProgram } from '../../server/src/common/setup-error';
 import { databaseNameOf, openServingDatabase } from '../../server/src/database/open-database';
 import { trainedCurator } from '../../server/src/recommendations/curator';
 import { sampleAddress } from '../seed/sample-members';
-import { seed } from '../seed/seed';
+import { seedIfEmpty } from '../seed/seed';
 import { createDatabaseIfMissing } from './databases';
 import { devSettings, LOOPBACK } from './dev-environment';
 import { createDevServer } from './dev-server';
@@ -19,14 +19,11 @@ runProgram(async () => {
   const mailer = new Mailbox(({ to, subject, text }) =>
     console.log(`\nMail to ${to}: ${subject}\n${text}`),
   );
+  const options = { settings, database, mailer, clock: systemClock, curator: trainedCurator };
+  await seedIfEmpty(options);
+
   const problemsOnly = pino.multistream({ level: 'warn', stream: process.stderr });
-  const app = await createDevServer(
-    { settings, database, mailer, clock: systemClock, curator: trainedCurator },
-    problemsOnly,
-  );
-  if (!(await database.first('SELECT id FROM perfumes LIMIT 1'))) {
-    await seed(app);
-  }
+  const app = await createDevServer(options, problemsOnly);
   await app.enableShutdownHooks().init();
   await listen(app.getHttpServer(), { port: settings.port, host: LOOPBACK });
   console.log(

@@ -1,21 +1,24 @@
 import type { INestApplicationContext } from '@nestjs/common';
-import { join } from 'node:path';
+import { NestFactory } from '@nestjs/core';
 import { AccountService } from '../../server/src/account/account.service';
+import { AppModule } from '../../server/src/app.module';
 import { BannersService } from '../../server/src/banners/banners.service';
 import { importCatalogue } from '../../server/src/catalogue/import-catalogue';
 import { CollectionService } from '../../server/src/collection/collection.service';
 import { CommentsService } from '../../server/src/comments/comments.service';
+import type { ServerOptions } from '../../server/src/core.module';
 import { Database } from '../../server/src/database/database';
 import { FollowsService } from '../../server/src/follows/follows.service';
 import { ReportsService } from '../../server/src/reports/reports.service';
 import { ReviewsService } from '../../server/src/reviews/reviews.service';
 import { TasteTestService } from '../../server/src/taste-test/taste-test.service';
 import { User } from '../../server/src/users/entities/user.entity';
-import { type Choice, SHELVES } from '../../shared/enums';
-import { MAX_AXIS_SCORE } from '../../shared/taste';
+import { SHELVES } from '../../shared/enums';
+import { buildAnswers } from './build-answers';
 import { drawBanner, SAMPLE_BANNERS } from './sample-banners';
 import { SAMPLE_MEMBERS, sampleAddress } from './sample-members';
 import { SAMPLE_REVIEWS, type SampleComment } from './sample-reviews';
+import { STARTER_CATALOGUE } from './starter-catalogue';
 
 type IdsByName = Record<string, string>;
 
@@ -25,13 +28,8 @@ interface Seeding {
   perfumes: IdsByName;
 }
 
-const answersScoring = (scores: number[]): Choice[] =>
-  Array.from({ length: MAX_AXIS_SCORE }).flatMap((_, round) =>
-    scores.map(score => (score > round ? 'B' : 'A')),
-  );
-
 async function addPerfumes(database: Database): Promise<IdsByName> {
-  await importCatalogue(database, join(__dirname, 'starter-catalogue.csv'), { starter: true });
+  await importCatalogue(database, STARTER_CATALOGUE, { starter: true });
   const perfumes = await database.rows<{ id: string; name: string }>(
     'SELECT id, name FROM perfumes ORDER BY popularity',
   );
@@ -44,7 +42,7 @@ async function addMembers(app: INestApplicationContext): Promise<IdsByName> {
     const user = { authSubject: sampleAddress(nickname), role, createdAt: new Date() };
     const { id } = await app.get(Database).orm.save(User, user);
     await app.get(AccountService).setNickname(id, nickname);
-    await app.get(TasteTestService).submit(id, answersScoring(scores));
+    await app.get(TasteTestService).submit(id, buildAnswers(scores));
     members[nickname] = id;
   }
   return members;
@@ -104,13 +102,22 @@ async function addBanners({ app, members: { moderator } }: Seeding) {
   }
 }
 
-/** Fills an empty database through the server's own services. */
-export async function seed(app: INestApplicationContext): Promise<void> {
-  const database = app.get(Database);
-  // First, so that the production entry also refuses a half-seeded database.
-  await database.rows('INSERT INTO sample_data_mark DEFAULT VALUES ON CONFLICT DO NOTHING');
-  const seeding = { app, perfumes: await addPerfumes(database), members: await addMembers(app) };
-  await addShelvesAndFollows(seeding);
-  await addReviews(seeding);
-  await addBanners(seeding);
+/** Seeds a database that has no perfumes, in one transaction, through the server's services. */
+export function seedIfEmpty(options: ServerOptions): Promise<void> {
+  return options.database.transaction(async tx => {
+    await tx.lock('seed');
+    if (await tx.first('SELECT id FROM perfumes LIMIT 1')) {
+      return;
+    }
+    await tx.rows('INSERT INTO sample_data_mark DEFAULT VALUES ON CONFLICT DO NOTHING');
+    // `app` is never initialised, so it runs no background jobs. Its queries all run in `tx`.
+    const database = new Database(tx.orm);
+    const app = await NestFactory.create(AppModule.with({ ...options, database }), {
+      logger: ['error'],
+    });
+    const seeding = { app, perfumes: await addPerfumes(database), members: await addMembers(app) };
+    await addShelvesAndFollows(seeding);
+    await addReviews(seeding);
+    await addBanners(seeding);
+  });
 }

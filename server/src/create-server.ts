@@ -2,6 +2,7 @@ import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
+import type { Server } from 'node:http';
 import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module';
 import { createLogging } from './common/logging';
@@ -13,6 +14,16 @@ const forbidStoring: RequestHandler = (_request, response, next) => {
   next();
 };
 
+// `server.close()` waits for active keep-alive connections, so a proxy could block the shutdown.
+const disableKeepAliveOnShutdown =
+  (server: Server): RequestHandler =>
+  (_request, response, next) => {
+    if (!server.listening) {
+      response.set('Connection', 'close');
+    }
+    next();
+  };
+
 export async function createServer(options: ServerOptions, logs: DestinationStream) {
   const { logger, logRequests } = createLogging(logs);
   const app = await NestFactory.create<NestExpressApplication>(AppModule.with(options), {
@@ -22,6 +33,6 @@ export async function createServer(options: ServerOptions, logs: DestinationStre
   });
   app.set('trust proxy', options.settings.trustProxy);
   app.disable('etag');
-  app.use(logRequests, helmet(), forbidStoring);
+  app.use(logRequests, helmet(), forbidStoring, disableKeepAliveOnShutdown(app.getHttpServer()));
   return app;
 }

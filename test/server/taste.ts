@@ -1,11 +1,9 @@
-/** Sixteen answers that give these four scores. */
-export const answersScoring = (scores: number[]) =>
-  Array.from({ length: 16 }, (_, index) => (Math.floor(index / 4) < scores[index % 4] ? 'B' : 'A'));
+import { buildAnswers } from '../../dev/seed/build-answers';
 
 export const takeTest = (member, scores = [4, 3, 2, 1]) =>
   member
     .post('/tests')
-    .send({ answers: answersScoring(scores) })
+    .send({ answers: buildAnswers(scores) })
     .expect(200);
 
 export async function signUpTested(api, scores?: number[]) {

@@ -1,10 +1,9 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { STARTER_CATALOGUE } from '../../dev/seed/starter-catalogue';
 import { importCatalogue } from '../../server/src/catalogue/import-catalogue';
 import { Trainer } from '../../server/src/training/trainer';
-
-const STARTER_CATALOGUE = join(__dirname, '../../dev/seed/starter-catalogue.csv');
 
 export const addStarterCatalogue = database => importCatalogue(database, STARTER_CATALOGUE);
 

@@ -1,4 +1,4 @@
-import { eventually } from './eventually';
+import { waitUntil } from './wait-until';
 
 const GATE = 1;
 const FIRST_IN_LINE = 2;
@@ -42,12 +42,12 @@ async function armed(database, wire, work) {
 export const withFailingWrites = (database, table, rowText, work) =>
   armed(database, ['fail', [table], rowText], work);
 
-const countWaiting = async database =>
-  (
-    await database.rows(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    )
-  ).length;
+export async function countLockWaiters(database) {
+  const sessions = await database.rows(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return sessions.length;
+}
 
 /**
  * Forces an interleaving. `first` is held in its transaction, just before its first write to one of
@@ -58,13 +58,13 @@ export function interleave(database, tables, first, second) {
     const running = await database.transaction(async gate => {
       await gate.rows(`SELECT pg_advisory_xact_lock(${GATE})`);
       const held = Promise.resolve(first());
-      await eventually(async () => expect(await countWaiting(database)).toBeGreaterThan(0));
+      await waitUntil(async () => expect(await countLockWaiters(database)).toBeGreaterThan(0));
 
       let finished = false;
       const overtaking = Promise.resolve(second());
       void Promise.allSettled([overtaking]).then(() => (finished = true));
-      await eventually(async () =>
-        expect(finished || (await countWaiting(database)) > 1).toBe(true),
+      await waitUntil(async () =>
+        expect(finished || (await countLockWaiters(database)) > 1).toBe(true),
       );
       return [held, overtaking];
     });

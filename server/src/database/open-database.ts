@@ -47,15 +47,17 @@ export async function openDatabase(url: string): Promise<Database> {
   return database;
 }
 
-/** For serving requests: both ends drop a silent connection, so a cut cable frees its locks. */
+/** The pool for requests. Both ends close idle connections, so a network fault releases locks. */
 export async function openServingDatabase(url: string): Promise<Database> {
-  const silenceLimit = 30 * SECOND;
+  const idleTimeout = 30 * SECOND;
   await (await openDatabase(url)).close();
   return connect(url, {
-    idle_in_transaction_session_timeout: silenceLimit,
+    // On large tables, JIT compilation of the similar-users query takes longer than its execution.
+    options: '-c jit=off',
+    idle_in_transaction_session_timeout: idleTimeout,
     stream: () => {
       const socket = new Socket();
-      return socket.setTimeout(silenceLimit, () => socket.destroy());
+      return socket.setTimeout(idleTimeout, () => socket.destroy());
     },
   });
 }

@@ -1,6 +1,6 @@
 import { Client } from 'pg';
 import { catchUp, deleteAccount, reachPurgeDate, stateOf } from '../../../test/server/deletion';
-import { eventually } from '../../../test/server/eventually';
+import { waitUntil } from '../../../test/server/wait-until';
 import { postReview } from '../../../test/server/posts';
 import { dismiss, setOf, shelve, signUpTested } from '../../../test/server/taste';
 import { apiForSuite } from '../../../test/server/test-api';
@@ -85,7 +85,7 @@ test('a training that read its data before an erasure cannot store it after the 
     const { training, generation } = await database.transaction(async obstacle => {
       await obstacle.rows('LOCK model_chunks');
       const underWay = train(database, 'members', new Date(), 'always');
-      await eventually(async () =>
+      await waitUntil(async () =>
         expect(
           await database.rows(
             `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'`,

@@ -1,7 +1,7 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { getPriority } from 'node:os';
 import { DAY, HOUR } from '../../../shared/durations';
-import { eventually } from '../../../test/server/eventually';
+import { waitUntil } from '../../../test/server/wait-until';
 import { runProgram } from '../../../test/server/run-program';
 import { setOf, signUpTested } from '../../../test/server/taste';
 import { startApi } from '../../../test/server/test-api';
@@ -43,7 +43,7 @@ test('an import is learned without being asked for, and ends the sets made befor
   const member = await signUpTested(api);
   expect((await setOf(member)).items).toHaveLength(5);
   await addSmallCatalogue(api.database, 9);
-  await eventually(async () => expect((await setOf(member)).items).toHaveLength(9));
+  await waitUntil(async () => expect((await setOf(member)).items).toHaveLength(9));
 });
 
 test('the model is trained again after a day, at a low priority', async () => {
@@ -55,7 +55,7 @@ test('the model is trained again after a day, at a low priority', async () => {
   expect(children).toEqual([]);
 
   api.clock.time += HOUR;
-  await eventually(() => expect(getPriority(children[0].pid)).toBeGreaterThan(0));
+  await waitUntil(() => expect(getPriority(children[0].pid)).toBeGreaterThan(0));
   await finishTraining(api);
   expect(await modelId()).not.toBe(first);
 });
@@ -117,7 +117,7 @@ test('a model stored by another release is not used', async () => {
 
 test('a server that stops ends the training that it started', async () => {
   const stopping = await startApi({ prepare: addSmallCatalogue });
-  await eventually(() => expect(children).toHaveLength(1));
+  await waitUntil(() => expect(children).toHaveLength(1));
   await stopping.stop();
   expect(children.map(child => child.signalCode)).toEqual(['SIGTERM']);
   expect(stopping.logs.join()).not.toContain('failed');

@@ -1,6 +1,6 @@
+import { buildAnswers } from '../../../dev/seed/build-answers';
 import { deleteAccount, newReceiptKey } from '../deletion';
 import { postComment, targetOf } from '../posts';
-import { answersScoring } from '../taste';
 
 export interface RouteRequest {
   /** The values of the path's `:names`. */
@@ -81,7 +81,7 @@ const TABLE: Row[] = [
   ['PUT /me/nickname', 'members', 200, s => ({ body: { nickname: s.caller.email.slice(0, 12) } })],
   ['POST /me/avatar', 'members', 200, s => ({ file: s.jpeg })],
 
-  ['POST /tests', 'members', 200, () => ({ body: { answers: answersScoring([0, 1, 2, 3]) } })],
+  ['POST /tests', 'members', 200, () => ({ body: { answers: buildAnswers([0, 1, 2, 3]) } })],
   ['GET /me/recommendations', 'members', 200],
   ['PUT /me/dismissals/:perfumeId', 'members', 204, s => ofPerfume(s.untouchedPerfumeId)],
   ['DELETE /me/dismissals/:perfumeId', 'members', 204, s => ofPerfume(s.perfumeId)],

@@ -8,7 +8,7 @@ import {
   reachPurgeDate,
   stateOf,
 } from '../../../../test/server/deletion';
-import { eventually } from '../../../../test/server/eventually';
+import { waitUntil } from '../../../../test/server/wait-until';
 import { freePort } from '../../../../test/server/free-port';
 import { signUpMarked } from '../../../../test/server/marked-member';
 import { postReview, ratingOf } from '../../../../test/server/posts';
@@ -97,7 +97,7 @@ describe('a member with several batches of posts', () => {
     const { body } = await withFailingWrites(api.database, 'users', member.id, () =>
       member.delete('/me').send({ erasePostsNow: true }).expect(202),
     );
-    await eventually(() => expectPurged(body));
+    await waitUntil(() => expectPurged(body));
   });
 
   test('holds up nobody else while their purge fails, and is logged as overdue', async () => {
@@ -151,6 +151,6 @@ describe('a member with several batches of posts', () => {
 
     const restarted = await startProcess();
     await restarted.guest.get(`/users/${member.id}`).expect(404);
-    await eventually(() => expectPurged(wishes));
+    await waitUntil(() => expectPurged(wishes));
   });
 });

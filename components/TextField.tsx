@@ -38,7 +38,7 @@ export default function TextField({
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   const length = textLength(input.value ?? '');
-  const restingBorder = focused ? 'border-accent' : 'border-rule';
+  const validBorderClass = focused ? 'border-accent' : 'border-rule';
   useAnnouncement(error);
 
   return (
@@ -47,7 +47,7 @@ export default function TextField({
       <View
         className={clsx(
           'flex-row items-center gap-2 rounded-field border bg-card pl-4',
-          error ? 'border-danger' : restingBorder,
+          error ? 'border-danger' : validBorderClass,
         )}
       >
         {Icon && <Icon size={18} color={COLORS.quiet} />}
@@ -59,7 +59,7 @@ export default function TextField({
           textAlignVertical={input.multiline ? 'top' : 'center'}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          className={clsx('min-w-0 flex-1 py-3.5 pr-4 web:outline-none', inputClassName)}
+          className={clsx('flex-1 py-3.5 pr-4', inputClassName)}
           style={INPUT_TEXT}
           {...input}
         />

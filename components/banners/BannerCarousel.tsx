@@ -19,28 +19,28 @@ export default function BannerCarousel({ banners, onOpen }: BannerCarouselProps)
   const { t } = useTranslation();
   const total = banners.length;
   const { page, turnTo, swipe, row } = useSwipePager(total);
-  const labelAt = (index: number) =>
+  const getBannerLabel = (index: number) =>
     t('discovery.banners.position', { title: banners[index].title, number: index + 1, total });
 
-  function showNext() {
-    const next = (page + 1) % total;
-    turnTo(next);
-    AccessibilityInfo.announceForAccessibility(labelAt(next));
+  function showNextBanner() {
+    const nextPage = (page + 1) % total;
+    turnTo(nextPage);
+    AccessibilityInfo.announceForAccessibility(getBannerLabel(nextPage));
   }
 
   return (
     <View className="-mx-5 overflow-hidden px-5">
-      <GestureDetector gesture={swipe} touchAction="pan-y">
+      <GestureDetector gesture={swipe}>
         <View collapsable={false}>
           <Animated.View {...row}>
             {banners.map((banner, index) => (
               <View key={banner.id} aria-hidden={index !== page} className="w-full">
-                {/* A swipe cancels its press. It is a native view, which takes no aria props. */}
+                {/* The pan gesture cancels a Touchable's press. Touchable ignores `aria-label`. */}
                 <Touchable
                   accessible
                   role="button"
-                  accessibilityLabel={labelAt(index)}
-                  tabIndex={index === page ? 0 : -1}
+                  accessibilityLabel={getBannerLabel(index)}
+                  focusable={index === page}
                   activeOpacity={0.7}
                   onPress={() => onOpen(banner)}
                   style={FILL}
@@ -58,7 +58,7 @@ export default function BannerCarousel({ banners, onOpen }: BannerCarouselProps)
             label={`${page + 1}/${total}`}
             aria-label={t('discovery.banners.next')}
             trailingIcon={ChevronRight}
-            onPress={showNext}
+            onPress={showNextBanner}
           />
         </View>
       )}

@@ -37,7 +37,7 @@ interface PerfumeRailProps {
 export default function PerfumeRail({ title, action, query }: PerfumeRailProps) {
   const { t } = useTranslation();
   return (
-    <View role="region" aria-label={title} className="gap-3">
+    <View testID="perfume-rail" className="gap-3">
       <SectionHeader title={title} action={action} />
       <QueryView
         query={query}

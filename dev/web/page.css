@@ -6,6 +6,18 @@ html {
   text-rendering: geometricPrecision;
 }
 
+/* Match a native TextInput, which has no focus outline and no intrinsic width. */
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}
+
+/* Gesture Handler sets `touch-action: none` inline, which blocks scrolling over the carousel. */
+[style*='touch-action: none'] {
+  touch-action: pan-y !important;
+}
+
 /* The body is the phone. Its transform keeps dialogs, which are fixed to it, inside. */
 body {
   max-width: 430px;

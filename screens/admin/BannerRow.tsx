@@ -30,7 +30,7 @@ export default function BannerRow({ banner, moveUp, moveDown }: BannerRowProps) 
   const save = useSaveBanner(banner.id);
   const { title, imageUrl, active } = banner;
   return (
-    <Card role="article" className="gap-1 p-2">
+    <Card className="gap-1 p-2">
       <BannerCard title={title} imageUrl={imageUrl} />
       {!active && <Tag label={t('admin.banners.inactive')} className="absolute right-5 top-5" />}
       <View className="flex-row items-center">

@@ -31,7 +31,7 @@ export default function ReportedPostCard({ post, queue }: ReportedPostCardProps)
   });
 
   return (
-    <Card role="article" className="gap-3 p-4">
+    <Card testID="reported-post" className="gap-3 p-4">
       <StyledText variant="overline" tone="quiet" numberOfLines={2}>
         {t(`admin.reports.${post.targetType}`, { perfume: post.perfumeName })}
       </StyledText>

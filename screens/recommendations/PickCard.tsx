@@ -14,14 +14,14 @@ import { useDismissal } from '../../hooks/useRecommendations';
 import { useShelving } from '../../hooks/useShelving';
 import type { Recommendation } from '../../shared/responses/perfumes';
 
-export default function PickCard({ pick, place }: { pick: Recommendation; place: number }) {
+export default function PickCard({ pick, index }: { pick: Recommendation; index: number }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const { current, toggle } = useShelving(pick.perfumeId, pick.shelf);
-  const dismissal = useDismissal(pick, place);
+  const dismissal = useDismissal(pick, index);
   const shelf = current ?? 'wishlist';
   return (
-    <Card role="article" className="p-3 pb-1.5">
+    <Card testID="pick" className="p-3 pb-1.5">
       <PerfumeLink perfumeId={pick.perfumeId} className="flex-row gap-3">
         <PerfumePicture perfume={pick.perfume} className="w-1/4 rounded-field" />
         <View className="flex-1 gap-1 pb-10">

@@ -26,8 +26,8 @@ export default function PickList({ picks }: { picks: Recommendation[] }) {
   return (
     <View className="gap-3">
       <OfflineNotice />
-      {picks.map((pick, place) => (
-        <PickCard key={pick.perfumeId} pick={pick} place={place} />
+      {picks.map((pick, index) => (
+        <PickCard key={pick.perfumeId} pick={pick} index={index} />
       ))}
     </View>
   );

@@ -25,7 +25,7 @@ function CommentEntry({ comment, onReply }: CommentProps) {
     return <StyledText tone="quiet">{t(`community.comment.${comment.status}`)}</StyledText>;
   }
   return (
-    <View role="article" className="gap-1">
+    <View testID="comment" className="gap-1">
       <Byline post={comment} />
       <StyledText>{comment.text}</StyledText>
       <View className="-mx-4 -mb-3 -mt-1 flex-row flex-wrap">

@@ -33,7 +33,7 @@ export default function QuestionStep({ index, chosen, locked, onAnswer }: Questi
 
   return (
     <Animated.View style={[styles.step, !reducedMotion && styles.arrival]}>
-      <View role="group" className="grow gap-3.5">
+      <View testID="question" className="grow gap-3.5">
         <View className="min-h-[76px] justify-center">
           <StyledText role="heading" variant="display">
             {prompt}

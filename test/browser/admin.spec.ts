@@ -13,7 +13,7 @@ test('a moderator hides a reported review, and later restores it', async ({ app,
   const perfume = await freshPerfume(api);
   await reportPost(await api.signUp(), await postReview(await api.signUp(), perfume.id), 'Copied');
   await openAdmin(app, api);
-  const entry = page.getByRole('article').filter({ hasText: perfume.name });
+  const entry = page.getByTestId('reported-post').filter({ hasText: perfume.name });
 
   await expect(entry).toContainText('Copied');
   await app.expectAccessible();

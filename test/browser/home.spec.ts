@@ -1,7 +1,7 @@
 import { smallJpeg } from '../server/pictures';
 import { setOf, signUpTested } from '../server/taste';
 import { expect, test } from './support/fixtures';
-import { perfumeRows } from './support/perfumes';
+import { getPerfumeRail, perfumeRows } from './support/perfumes';
 
 const BANNERS = {
   'A season for oud': { notes: ['oud'] },
@@ -9,7 +9,6 @@ const BANNERS = {
 };
 
 const activeChips = page => page.getByRole('checkbox', { checked: true });
-const picksRail = page => page.getByRole('region', { name: 'For you' });
 
 test.beforeAll(async ({ api }) => {
   await api.sql('DELETE FROM banners');
@@ -90,8 +89,8 @@ test('a guest has no picks, and reaches the taste test through Sign in', async (
 }) => {
   const { email } = await api.signUp();
   await app.open();
-  await expect(page.getByRole('region', { name: 'Trending' }).getByRole('button')).toHaveCount(12);
-  await expect(picksRail(page)).toBeHidden();
+  await expect(getPerfumeRail(page, 'Trending').getByRole('button')).toHaveCount(12);
+  await expect(getPerfumeRail(page, 'For you')).toBeHidden();
 
   await app.button('Take the taste test').click();
   await app.signIn(email);
@@ -103,7 +102,7 @@ test('a member’s rail opens their picks', async ({ app, api, page }) => {
   const member = await signUpTested(api);
   const [{ perfume }] = (await setOf(member)).items;
   await app.open(member);
-  const tile = picksRail(page).getByText(perfume.name, { exact: true }).first();
+  const tile = getPerfumeRail(page, 'For you').getByText(perfume.name, { exact: true }).first();
   await tile.waitFor();
   await app.expectAccessible();
 
@@ -116,7 +115,7 @@ test('an ad that has not loaded takes no space, and leaves no gap', async ({ app
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open();
   await app.button(/A season for oud/).waitFor();
-  await page.getByRole('region').getByRole('button').first().waitFor();
+  await getPerfumeRail(page, 'Trending').getByRole('button').first().waitFor();
 
   const spaceTaken = await page.getByText('Advertisement').evaluate(({ parentElement: slot }) => {
     const content = slot.parentElement;

@@ -1,12 +1,12 @@
 import { signUpTested } from '../server/taste';
 import { expect, test } from './support/fixtures';
-import { openPerfume } from './support/perfumes';
+import { getPerfumeRail, openPerfume } from './support/perfumes';
 
 const perfume = { name: 'Philosykos' };
 
 test.beforeEach(async ({ app, api, page }) => {
   await app.open(await signUpTested(api));
-  await page.getByRole('region', { name: 'For you' }).getByRole('button').nth(12).waitFor();
+  await getPerfumeRail(page, 'For you').getByRole('button').nth(12).waitFor();
   await openPerfume(app, perfume);
   await expect(app.button('Write review')).toBeEnabled();
   await app.button('Back').click();
@@ -53,7 +53,7 @@ test('a cold start offline shows the saved rails, results and perfume', async ({
 
   await expect(app.text('Offline. Showing what was saved.')).toBeVisible();
   for (const name of ['For you', 'Trending this week']) {
-    await expect(page.getByRole('region', { name }).getByRole('button').nth(11)).toBeVisible();
+    await expect(getPerfumeRail(page, name).getByRole('button').nth(11)).toBeVisible();
   }
   await openPerfume(app, perfume);
   await expectReadOnlyPerfume(app, page);

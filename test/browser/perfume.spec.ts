@@ -1,6 +1,6 @@
 import { itemsAt, postReview } from '../server/posts';
 import { expect, test } from './support/fixtures';
-import { freshPerfume, openPerfume } from './support/perfumes';
+import { freshPerfume, getPerfumeRail, openPerfume } from './support/perfumes';
 
 const shelf = (page, name) => page.getByRole('checkbox', { name });
 
@@ -37,7 +37,7 @@ test('Back retraces a trail of similar perfumes', async ({ app, api, page }) => 
   const [start] = await itemsAt(api.guest, '/perfumes?q=shalimar');
   const [similar] = await itemsAt(api.guest, `/perfumes/${start.id}/similar`);
   const titleOf = ({ name }) => page.getByRole('heading', { name, exact: true });
-  const tiles = page.getByRole('region', { name: 'Similar perfumes' }).getByRole('button');
+  const tiles = getPerfumeRail(page, 'Similar perfumes').getByRole('button');
   await app.open();
   await openPerfume(app, start);
   await expect(tiles).toHaveCount(12);

@@ -14,5 +14,5 @@ test('acceptance check 9: when the model fails, twelve perfumes have templated r
   await app.button('Refresh').click();
 
   await expect(app.text('Your picks are up to date.')).toBeVisible();
-  await expect(page.getByRole('article')).toHaveText(Array(12).fill(/Shares notes: \w/));
+  await expect(page.getByTestId('pick')).toHaveText(Array(12).fill(/Shares notes: \w/));
 });

@@ -6,7 +6,7 @@ const textsOf = ({ items }) => items.map(({ perfume, reason }) => perfume.name +
 async function openPicks({ app, api, page }) {
   const member = await signUpTested(api);
   const set = await setOf(member);
-  const picks = page.getByRole('article');
+  const picks = page.getByTestId('pick');
   await app.open(member);
   await app.tab('For you').click();
   await expect(picks).toContainText(textsOf(set));
@@ -27,7 +27,7 @@ test('acceptance check 1: a guest who opens For you is asked to sign in', async 
 
   await app.button('Sign in').click();
   await app.signIn(email);
-  await expect(page.getByRole('article')).toHaveCount(12);
+  await expect(page.getByTestId('pick')).toHaveCount(12);
   await app.expectAccessible();
 });
 

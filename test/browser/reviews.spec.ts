@@ -2,7 +2,7 @@ import { itemsAt, postComment, postReview } from '../server/posts';
 import { expect, test } from './support/fixtures';
 import { freshPerfume, openPerfume } from './support/perfumes';
 
-const postSaying = (page, text) => page.getByRole('article').filter({ hasText: text });
+const getComment = (page, text) => page.getByTestId('comment').filter({ hasText: text });
 
 test('acceptance check 6: a 1-star review beside two of 4 stars gives 3.0 from 3', async ({
   app,
@@ -95,12 +95,12 @@ test('a guest’s reply is sent once they have signed in, and they can then repo
   await app.field('Your comment').fill('<b>No</b>, thank you');
   await app.button('Send').click();
   await app.signIn(`${perfume.id}@scentiform.test`, perfume.name);
-  await expect(postSaying(page, '<b>No</b>, thank you')).toContainText(perfume.name);
+  await expect(getComment(page, '<b>No</b>, thank you')).toContainText(perfume.name);
   expect(await itemsAt(api.guest, `/reviews/${review.id}/comments`)).toMatchObject([
     { replies: [{ text: '<b>No</b>, thank you' }] },
   ]);
 
-  await postSaying(page, 'Decants for sale').getByRole('button', { name: 'Report' }).click();
+  await getComment(page, 'Decants for sale').getByRole('button', { name: 'Report' }).click();
   await app.field('What’s wrong with it?').fill('Advertising');
   await app.expectAccessible();
   await app.button('Send report').click();

@@ -1,6 +1,6 @@
 import { signUpTested } from '../server/taste';
 import { expect, test } from './support/fixtures';
-import { answerQuestions, cardOn, optionsOn } from './support/taste-test';
+import { answerQuestions, cardOn, getQuestionOptions } from './support/taste-test';
 
 async function openTest(app) {
   await app.tab('For you').click();
@@ -17,7 +17,7 @@ test('acceptance check 2: sixteen A answers give FLCQ, on the card and on the pr
   await app.open(await api.signUp());
   await app.tab('Profile').click();
   await app.button('Take the taste test').click();
-  await expect(optionsOn(page).first()).toBeEnabled();
+  await expect(getQuestionOptions(page).first()).toBeEnabled();
   await app.expectAccessible();
 
   await answerQuestions(page, 'A'.repeat(16));
@@ -91,7 +91,7 @@ test('both options of every question fit the smallest phone', async ({ app, api,
 
   for (let number = 1; number <= 16; number++) {
     await expect(app.text(`${number} of 16`)).toBeVisible();
-    await expect(optionsOn(page).last()).toBeInViewport({ ratio: 1 });
+    await expect(getQuestionOptions(page).last()).toBeInViewport({ ratio: 1 });
     await answerQuestions(page, 'A');
   }
 });

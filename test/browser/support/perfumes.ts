@@ -16,3 +16,6 @@ export async function openPerfume(app, { name }) {
 
 export const perfumeRows = page =>
   page.getByRole('button', { name: / (Feminine|Masculine|Shared)\b/ });
+
+export const getPerfumeRail = (page, title) =>
+  page.getByTestId('perfume-rail').filter({ has: page.getByRole('heading', { name: title }) });

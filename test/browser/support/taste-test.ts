@@ -1,10 +1,10 @@
 /** The two options of the question on screen: A, then B. */
-export const optionsOn = page => page.getByRole('group').getByRole('button');
+export const getQuestionOptions = page => page.getByTestId('question').getByRole('button');
 
 /** Answers from the question on screen onward, with choices such as 'ABBA'. */
 export async function answerQuestions(page, choices) {
   for (const choice of choices) {
-    await optionsOn(page).nth('AB'.indexOf(choice)).click();
+    await getQuestionOptions(page).nth('AB'.indexOf(choice)).click();
   }
 }
 

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext, type Toaster } from '../contexts/ToastContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -11,8 +11,8 @@ import { errorMessage } from '../utils/errorMessage';
 import StyledText from './StyledText';
 import Button from './Button';
 
-const SHOWN_FOR = 6 * SECOND;
-const ABOVE_TAB_BAR = 92;
+const TOAST_DURATION = 6 * SECOND;
+const TAB_BAR_OFFSET = 92;
 
 interface Toast {
   message: string;
@@ -33,11 +33,16 @@ export default function ToastProvider({ children }: PropsWithChildren) {
 
   useAnnouncement(toast?.message);
   useEffect(() => {
-    const timer = toast && setTimeout(() => setToast(undefined), SHOWN_FOR);
+    if (!toast) {
+      return;
+    }
+    // The toast is at the bottom of the window, where an open keyboard would cover it.
+    Keyboard.dismiss();
+    const timer = setTimeout(() => setToast(undefined), TOAST_DURATION);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function undo() {
+  function undoAction() {
     setToast(undefined);
     toast?.onUndo?.();
   }
@@ -47,18 +52,17 @@ export default function ToastProvider({ children }: PropsWithChildren) {
       {children}
       {toast && (
         <View
-          role="status"
           className={clsx(
             'absolute inset-x-5 flex-row items-center rounded-card bg-ink p-1.5',
             !toast.onUndo && 'pointer-events-none',
           )}
-          style={[SHADOWS.floating, { bottom: bottom + ABOVE_TAB_BAR }]}
+          style={[SHADOWS.floating, { bottom: bottom + TAB_BAR_OFFSET }]}
         >
           <StyledText variant="label" tone="inverse" className="flex-1 p-3">
             {toast.message}
           </StyledText>
           {toast.onUndo && (
-            <Button compact variant="tinted" label={t('common.undo')} onPress={undo} />
+            <Button compact variant="tinted" label={t('common.undo')} onPress={undoAction} />
           )}
         </View>
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, type FailureCode } from '../services/apiError';
 import { checkPayload } from '../shared/validation/check-payload';
 import { errorMessage } from '../utils/errorMessage';
+import { useOnline } from './useOnline';
 
 interface PayloadFormOptions<Payload, Values> {
   shape: ClassConstructor<Payload>;
@@ -15,7 +16,7 @@ interface PayloadFormOptions<Payload, Values> {
   fieldOfError?: Partial<Record<FailureCode, keyof Values & string>>;
 }
 
-/** A Formik form that checks its values by the same payload class as the server. */
+/** A Formik form that validates its values with the same payload class as the server. */
 export function usePayloadForm<Payload extends object, Values extends FormikValues>({
   shape,
   initialValues,
@@ -23,9 +24,10 @@ export function usePayloadForm<Payload extends object, Values extends FormikValu
   fieldOfError = {},
 }: PayloadFormOptions<Payload, Values>) {
   const { t } = useTranslation();
+  const isOnline = useOnline();
   const [failure, setFailure] = useState<string>();
 
-  function refusedFields(error: unknown): [string, string][] {
+  function getServerFieldErrors(error: unknown): [string, string][] {
     if (!(error instanceof ApiError)) {
       return [];
     }
@@ -49,7 +51,7 @@ export function usePayloadForm<Payload extends object, Values extends FormikValu
       try {
         await onSubmit(checkPayload(shape, values).payload);
       } catch (error) {
-        const fields = refusedFields(error);
+        const fields = getServerFieldErrors(error);
         fields.forEach(([field, message]) => setFieldError(field, message));
         setFailure(fields.length === 0 ? errorMessage(error) : undefined);
       }
@@ -57,26 +59,27 @@ export function usePayloadForm<Payload extends object, Values extends FormikValu
   });
 
   /** A field shows its error from the first attempt to submit. */
-  function errorOf(name: keyof Values & string): string | undefined {
+  function getFieldError(name: keyof Values & string): string | undefined {
     const { touched, error } = form.getFieldMeta(name);
     return touched ? error : undefined;
   }
 
   return {
     ...form,
-    /** Why the last save failed, unless a field says so. */
+    /** The error message of the last submission, unless it belongs to a field. */
     failure,
-    errorOf,
+    getFieldError,
     submit: () => {
-      if (!form.isSubmitting) {
+      // The keyboard's return key calls this even while the submit button is disabled.
+      if (isOnline && !form.isSubmitting) {
         void form.submitForm();
       }
     },
     /** The props that bind a `TextField`. */
-    field: (name: keyof Values & string) => ({
+    getTextFieldProps: (name: keyof Values & string) => ({
       value: String(form.values[name]),
       onChangeText: (text: string) => form.setFieldValue(name, text),
-      error: errorOf(name),
+      error: getFieldError(name),
     }),
   };
 }

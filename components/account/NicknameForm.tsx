@@ -29,7 +29,7 @@ export default function NicknameForm({ nickname, submitLabel, onSaved }: Nicknam
   return (
     <>
       <TextField
-        {...form.field('nickname')}
+        {...form.getTextFieldProps('nickname')}
         label={t('auth.nickname.label')}
         limit={NICKNAME_LENGTH.max}
         autoCapitalize="none"

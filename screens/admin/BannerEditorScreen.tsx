@@ -40,11 +40,11 @@ export default function BannerEditorScreen({ route }: StackScreenProps<'BannerEd
       <BannerImageInput
         title={title}
         imageUrl={imageUrl}
-        invalid={form.errorOf('imageId') !== undefined}
+        invalid={form.getFieldError('imageId') !== undefined}
         onUploaded={image => form.setValues(values => ({ ...values, ...image }))}
       />
       <TextField
-        {...form.field('title')}
+        {...form.getTextFieldProps('title')}
         label={t('admin.banners.titleField')}
         limit={BANNER_TITLE_LENGTH.max}
       />

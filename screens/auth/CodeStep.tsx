@@ -37,7 +37,7 @@ export default function CodeStep({ email, onSubmit, onChangeEmail }: CodeStepPro
         message={t('auth.code.intro', { email, minutes: SIGN_IN_CODE_MINUTES })}
       />
       <TextField
-        {...form.field('code')}
+        {...form.getTextFieldProps('code')}
         label={t('auth.code.label')}
         inputMode="numeric"
         autoComplete="one-time-code"

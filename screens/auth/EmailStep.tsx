@@ -27,7 +27,7 @@ export default function EmailStep({ email, onSent }: EmailStepProps) {
     <>
       <StepIntro icon={Sparkle} title={t('auth.email.title')} message={t('auth.email.intro')} />
       <TextField
-        {...form.field('email')}
+        {...form.getTextFieldProps('email')}
         label={t('auth.email.label')}
         hint={t('auth.email.hint')}
         inputMode="email"

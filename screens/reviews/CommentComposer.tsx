@@ -70,7 +70,7 @@ export default function CommentComposer({
         </View>
       )}
       <TextField
-        {...form.field('text')}
+        {...form.getTextFieldProps('text')}
         ref={ref}
         multiline
         readOnly={form.isSubmitting}

@@ -43,7 +43,7 @@ export default function ReportButton(target: PostTarget) {
         onClose={() => setOpen(false)}
       >
         <TextField
-          {...form.field('reason')}
+          {...form.getTextFieldProps('reason')}
           multiline
           label={t('community.report.reason')}
           hint={t('community.report.hint')}

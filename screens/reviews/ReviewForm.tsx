@@ -42,10 +42,10 @@ export default function ReviewForm({ perfumeId, review }: { perfumeId: string; r
       <RatingInput
         value={form.values.rating}
         onChange={rating => form.setFieldValue('rating', rating)}
-        invalid={form.errorOf('rating') !== undefined}
+        invalid={form.getFieldError('rating') !== undefined}
       />
       <TextField
-        {...form.field('text')}
+        {...form.getTextFieldProps('text')}
         multiline
         label={t('community.review.text')}
         placeholder={t('community.review.placeholder')}

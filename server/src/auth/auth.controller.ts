@@ -23,7 +23,7 @@ export class AuthController {
   @OpenTo('anonymous')
   @HttpCode(HttpStatus.NO_CONTENT)
   sendCode(@Body() { email }: CodeRequestPayload, @RequestLanguage() language: Language) {
-    return this.codes.send('signIn', email, language);
+    return this.codes.sendCode('signIn', email, language);
   }
 
   @Post('signin')

@@ -16,7 +16,7 @@ export class AuthService {
   ) {}
 
   signIn(attempt: SignInPayload): Promise<TokenPair> {
-    return this.codes.redeem('signIn', attempt, async (tx, member) =>
+    return this.codes.redeemCode('signIn', attempt, async (tx, member) =>
       this.tokens.startSignIn(tx, member ?? (await this.register(tx, attempt.email))),
     );
   }

@@ -22,6 +22,8 @@ const PER_ADDRESS = { count: 5, window: 15 * MINUTE, code: 'rate_limited' } as c
 const MAIL_LIMIT: RollingLimit = { ...PER_ADDRESS, message: 'Too many codes were asked for.' };
 const TRY_LIMIT: RollingLimit = { ...PER_ADDRESS, message: 'Too many wrong codes were tried.' };
 
+type AddressWork<Result> = (tx: Queries, member: User | null) => Promise<Result>;
+
 /** Proves that somebody reads an address's mail. */
 @Injectable()
 export class MailedCodesService {
@@ -32,12 +34,11 @@ export class MailedCodesService {
     private readonly clock: Clock,
   ) {}
 
-  async send(purpose: CodePurpose, email: string, language: Language): Promise<void> {
+  async sendCode(purpose: CodePurpose, email: string, language: Language): Promise<void> {
     const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
     const id = randomUUID();
     const addressHash = sha256(email);
-    await this.database.transaction(async tx => {
-      await tx.lock(`address ${email}`);
+    await this.runWithAddressLock(email, async tx => {
       const createdAt = this.clock.now();
       enforceLimit(MAIL_LIMIT, await tx.orm.findBy(MailedCode, { addressHash }), createdAt);
       const codeHash = this.hashCode(purpose, { email, code });
@@ -50,22 +51,17 @@ export class MailedCodesService {
     }
   }
 
-  /** Uses the code up and, in the same transaction, runs `work` with the address's locked member. */
-  async redeem<Result>(
+  /** Consumes the code and runs `work` in the same transaction. */
+  async redeemCode<Result>(
     purpose: CodePurpose,
     attempt: SignInPayload,
-    work: (tx: Queries, member: User | null) => Promise<Result>,
+    work: AddressWork<Result>,
   ): Promise<Result> {
-    const outcome = await this.database.transaction(async tx => {
-      await tx.lock(`address ${attempt.email}`);
-      // Before the code is read: a deletion that we wait for here takes the code with it.
-      const member = await tx.orm.findOne(User, {
-        where: { authSubject: attempt.email },
-        lock: { mode: 'for_no_key_update' },
-      });
-      return (await this.tryCode(tx, purpose, attempt)) && { result: await work(tx, member) };
+    const outcome = await this.runWithAddressLock(attempt.email, async (tx, member) => {
+      const isValid = await this.tryCode(tx, purpose, attempt);
+      return isValid ? { result: await work(tx, member) } : undefined;
     });
-    // Thrown after the commit, so that the wrong try stays counted.
+    // Thrown after the commit, so that the failed attempt stays counted.
     if (!outcome) {
       throw new ApiError('wrong_code', 'This code is wrong or has expired.');
     }
@@ -77,6 +73,23 @@ export class MailedCodesService {
     const createdAt = LessThan(shifted(this.clock.now(), -PER_ADDRESS.window));
     await this.database.orm.delete(MailedCode, { createdAt });
     await this.database.orm.delete(WrongCodeTry, { createdAt });
+  }
+
+  /**
+   * Runs `work` in a transaction that locks `email` and its member's row. If the member is erased
+   * during the wait for that lock, skips `work`, which would store the email's hash again.
+   */
+  private runWithAddressLock<Result>(
+    email: string,
+    work: AddressWork<Result>,
+  ): Promise<Result | undefined> {
+    return this.database.transaction(async tx => {
+      const where = { authSubject: email };
+      const hadAccount = await tx.orm.existsBy(User, where);
+      await tx.lock(`address ${email}`);
+      const member = await tx.orm.findOne(User, { where, lock: { mode: 'for_no_key_update' } });
+      return hadAccount && !member ? undefined : work(tx, member);
+    });
   }
 
   private async tryCode(tx: Queries, purpose: CodePurpose, attempt: SignInPayload) {

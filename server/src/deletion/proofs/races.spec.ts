@@ -16,6 +16,7 @@ import { apiForSuite, startApi } from '../../../../test/server/test-api';
 import { tablesHolding } from '../../../../test/server/traces';
 import { addSmallCatalogue } from '../../../../test/server/training';
 import { addTripwires, interleave } from '../../../../test/server/tripwire';
+import { sha256 } from '../../common/sha256';
 import { ViewRecorder } from '../../perfumes/view-recorder';
 import { MEMBER_TABLES } from '../rules';
 
@@ -39,6 +40,7 @@ async function expectErased({ id, email }) {
   const tables = await tablesHolding(api.database, id);
   expect(tables.filter(table => !KEPT_UNTIL_PURGE.includes(table))).toEqual([]);
   expect(await tablesHolding(api.database, email)).toEqual([]);
+  expect(await tablesHolding(api.database, sha256(email).toString('hex'))).toEqual([]);
   const user = await api.database.first('SELECT * FROM users WHERE id = $1', [id]);
   const values = Object.values(user ?? {}).filter(value => value && !value.getTime);
   expect([id, 'member']).toEqual(expect.arrayContaining(values));

@@ -41,7 +41,7 @@ export class PagesController {
   @HttpCode(HttpStatus.OK)
   async sendCode(@Body() form: CodeForm, @Res() response: Response) {
     const frame = new PageFrame(response, this.settings);
-    await this.codes.send('deletion', form.email, frame.language);
+    await this.codes.sendCode('deletion', form.email, frame.language);
     frame.send(codePage(frame, form));
   }
 
@@ -49,7 +49,7 @@ export class PagesController {
   @HttpCode(HttpStatus.OK)
   async confirm(@Body() form: ConfirmForm, @Res() response: Response) {
     const frame = new PageFrame(response, this.settings);
-    const member = await this.codes.redeem('deletion', form, async (_tx, found) => found);
+    const member = await this.codes.redeemCode('deletion', form, async (_tx, found) => found);
     if (member) {
       await this.deletion.delete(member.id, form, frame.language);
     }

@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import pino from 'pino';
 import { systemClock } from '../../server/src/common/clock';
 import { listen } from '../../server/src/common/listen';
@@ -14,6 +15,10 @@ import { Mailbox } from './mailbox';
 runProgram(async () => {
   const settings = devSettings();
   await createDatabaseIfMissing(settings.databaseUrl);
+  if (!process.env.DELETION_LEDGER_DIR) {
+    // The default directory is in the working tree, so a new clone lacks it for an existing database.
+    await mkdir(settings.deletionLedgerDir, { recursive: true });
+  }
   const database = await openServingDatabase(settings.databaseUrl);
 
   const mailer = new Mailbox(({ to, subject, text }) =>

@@ -1,6 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { MINUTE } from '../../../shared/durations';
 import { Clock } from '../common/clock';
+import { SetupError } from '../common/setup-error';
 import { Database } from '../database/database';
 import { erase, recordAbsent } from './erasure';
 import { Ledger } from './ledger/ledger';
@@ -8,6 +9,12 @@ import type { LedgerEntry } from './ledger/ledger-entry';
 
 /** How long an entry can go unnoticed when the process that wrote it died. */
 const REPLAY_EVERY = MINUTE;
+
+interface ReplayResult {
+  entryCount: number;
+  /** The entries that are unreadable, or whose erasure failed. */
+  failedCount: number;
+}
 
 /** Brings the database in line with the ledger. */
 @Injectable()
@@ -21,14 +28,24 @@ export class ReplayService {
     private readonly clock: Clock,
   ) {}
 
+  /** Throws if an entry cannot be applied, because the server would expose a deleted account. */
   async replayAtStart(): Promise<void> {
-    const [{ known }] = await this.database.rows<{ known: number }>(
-      'SELECT count(*)::int AS known FROM deletions',
+    const [{ deletionCount }] = await this.database.rows<{ deletionCount: number }>(
+      'SELECT count(*)::int AS "deletionCount" FROM deletions',
     );
-    // A database that knows of deletions had a ledger, and a new, empty one would hide its loss.
-    await this.ledger.open({ mayCreate: known === 0 });
-    if ((await this.replayAll()) < known) {
-      this.logger.error('The deletion ledger has lost entries: a restore would bring members back');
+    // If deletions exist, a missing directory means a lost ledger, which a new one would conceal.
+    await this.ledger.open({ mayCreate: deletionCount === 0 });
+    const { entryCount, failedCount } = await this.replayAll();
+    if (failedCount > 0) {
+      throw new SetupError(
+        `Cannot apply ${failedCount} of ${entryCount} entries in DELETION_LEDGER_DIR. ` +
+          'Fix the errors logged above, then start the server again.',
+      );
+    }
+    if (entryCount < deletionCount) {
+      this.logger.error(
+        `The deletion ledger has lost entries: found ${entryCount}, expected ${deletionCount}`,
+      );
     }
   }
 
@@ -57,47 +74,51 @@ export class ReplayService {
     this.nextReplayAt = 0;
   }
 
-  /** Resolves to the number of entries in the ledger. */
-  private async replayAll(): Promise<number> {
+  private async replayAll(): Promise<ReplayResult> {
     this.nextReplayAt = this.clock.now().getTime() + REPLAY_EVERY;
-    let count = 0;
+    const result = { entryCount: 0, failedCount: 0 };
     for await (const hashes of this.ledger.receiptHashes()) {
-      await this.replay(hashes);
-      count += hashes.length;
+      result.entryCount += hashes.length;
+      const pendingHashes = await this.findPendingHashes(hashes);
+      if (pendingHashes.length > 0) {
+        await this.applyEntries(await this.readEntries(pendingHashes));
+        result.failedCount += (await this.findPendingHashes(pendingHashes)).length;
+      }
     }
-    return count;
+    return result;
   }
 
-  private async replay(hashes: string[]): Promise<void> {
-    const entries = await this.readUnknown(hashes);
-    if (entries.length === 0) {
-      return;
-    }
-    const users = await this.database.rows<{ id: string }>(
-      'SELECT id FROM users WHERE id = ANY($1)',
-      [entries.map(entry => entry.userId)],
-    );
-    const present = new Set(users.map(user => user.id));
-    for (const entry of entries.filter(({ userId }) => present.has(userId))) {
-      await this.tryErase(entry);
-    }
-    await recordAbsent(
-      this.database,
-      entries.filter(({ userId }) => !present.has(userId)),
-    );
-  }
-
-  /** The ledger logs a damaged entry, which must not hold up the others. */
-  private async readUnknown(hashes: string[]): Promise<LedgerEntry[]> {
-    // Not NOT EXISTS, which PostgreSQL may answer by reading the whole table for every batch.
-    const unknown = await this.database.rows<{ hash: string }>(
+  /** Returns the `hashes` that have no row in `deletions`. */
+  private async findPendingHashes(hashes: string[]): Promise<string[]> {
+    // With NOT EXISTS, PostgreSQL may scan the whole table for every batch.
+    const rows = await this.database.rows<{ hash: string }>(
       `SELECT hash FROM unnest($1::text[]) hash
        WHERE (SELECT true FROM deletions WHERE receipt_hash = hash) IS NULL`,
       [hashes],
     );
+    return rows.map(row => row.hash);
+  }
+
+  /** Skips unreadable entries, which `Ledger.find` logs, so that the others are still applied. */
+  private async readEntries(hashes: string[]): Promise<LedgerEntry[]> {
     const entries = await Promise.all(
-      unknown.map(({ hash }) => this.ledger.find(hash).catch(() => undefined)),
+      hashes.map(hash => this.ledger.find(hash).catch(() => undefined)),
     );
     return entries.filter(entry => entry !== undefined);
+  }
+
+  private async applyEntries(entries: LedgerEntry[]): Promise<void> {
+    const users = await this.database.rows<{ id: string }>(
+      'SELECT id FROM users WHERE id = ANY($1)',
+      [entries.map(entry => entry.userId)],
+    );
+    const existingUserIds = new Set(users.map(user => user.id));
+    for (const entry of entries.filter(({ userId }) => existingUserIds.has(userId))) {
+      await this.tryErase(entry);
+    }
+    await recordAbsent(
+      this.database,
+      entries.filter(({ userId }) => !existingUserIds.has(userId)),
+    );
   }
 }

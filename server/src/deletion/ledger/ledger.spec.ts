@@ -12,12 +12,13 @@ import {
 import { runProgram } from '../../../../test/server/run-program';
 import { freePort } from '../../../../test/server/free-port';
 import { startApi } from '../../../../test/server/test-api';
+import { addTripwires, withFailingWrites } from '../../../../test/server/tripwire';
 import { receiptHashOf } from './ledger-entry';
 
-let api, folder, member;
+let api, directory, member;
 beforeEach(async () => {
   api = await startApi();
-  folder = api.settings.deletionLedgerDir;
+  directory = api.settings.deletionLedgerDir;
   member = await api.signUp();
 });
 afterEach(() => api.stop());
@@ -27,7 +28,7 @@ const entryFor = userId => JSON.stringify({ userId, at: new Date(), erasePostsNo
 async function addFile(content) {
   const receiptKey = newReceiptKey();
   const name = `${receiptHashOf(receiptKey)}.json`;
-  await writeFile(join(folder, name), content);
+  await writeFile(join(directory, name), content);
   return { receiptKey, name };
 }
 
@@ -54,63 +55,96 @@ test('a running server carries out the entries of a process that died, however m
   expect(await api.database.rows('SELECT FROM deletions')).toHaveLength(601);
 });
 
-test('a torn entry is logged by name and holds up no other, and foreign files are ignored', async () => {
-  const torn = await Promise.all(['', '{"userId":"', 'null', entryFor('me')].map(addFile));
-  await writeFile(join(folder, '.left-over.draft'), entryFor(member.id));
-  await writeFile(join(folder, 'notes.json'), entryFor(member.id));
-  await mkdir(join(folder, 'lost+found'));
-  const leaving = await api.signUp();
-  await addFile(entryFor(leaving.id));
-
-  expect((await errorsOfAStart()).sort()).toEqual(
-    torn.map(({ name }) => `The ledger entry ${name} could not be read`).sort(),
-  );
-  await leaving.get('/me').expect(401);
+test('files that are not entries are ignored', async () => {
+  await writeFile(join(directory, '.left-over.draft'), entryFor(member.id));
+  await writeFile(join(directory, 'notes.json'), entryFor(member.id));
+  await mkdir(join(directory, 'lost+found'));
+  expect(await errorsOfAStart()).toEqual([]);
   await member.get('/me').expect(200);
-  await api.guest.get(`/deletions/${torn[0].receiptKey}`).expect(503);
 });
 
-test('while the folder is gone nothing is deleted, and no receipt is denied', async () => {
+describe('a corrupt entry', () => {
+  test('is logged by file name', async () => {
+    const files = await Promise.all(['', '{"userId":"', 'null', entryFor('me')].map(addFile));
+    await nextReplay();
+    expect(errorsIn(api.logs).sort()).toEqual(
+      files.map(({ name }) => `The ledger entry ${name} could not be read`).sort(),
+    );
+  });
+
+  test('does not block other entries on a running server', async () => {
+    await addFile('');
+    await addFile(entryFor(member.id));
+    await nextReplay();
+    await member.get('/me').expect(401);
+  });
+
+  test('gives 503 for its receipt', async () => {
+    const { receiptKey } = await addFile('');
+    await api.guest.get(`/deletions/${receiptKey}`).expect(503);
+  });
+});
+
+test('while the directory is gone nothing is deleted, and no receipt is denied', async () => {
   const receiptKey = newReceiptKey();
-  await rename(folder, `${folder}-away`);
+  await rename(directory, `${directory}-away`);
   await member.delete('/me').send({ receiptKey }).expect(503);
   await api.guest.get(`/deletions/${receiptKey}`).expect(503);
   await nextReplay();
   expect(errorsIn(api.logs)).toContain('The ledger’s replay failed and will be retried');
 
-  await rename(`${folder}-away`, folder);
+  await rename(`${directory}-away`, directory);
   await nextReplay();
   await api.guest.get(`/deletions/${receiptKey}`).expect(404);
   await deleteAccount(member, { receiptKey });
-  expect(await readdir(folder)).toEqual([`${receiptHashOf(receiptKey)}.json`]);
+  expect(await readdir(directory)).toEqual([`${receiptHashOf(receiptKey)}.json`]);
 });
 
-test('the folder is made at a start before any deletion', async () => {
-  expect(await errorsOfAStart({ DELETION_LEDGER_DIR: join(folder, 'a/b') })).toEqual([]);
-  expect(await readdir(join(folder, 'a/b'))).toEqual([]);
+test('the directory is made at a start before any deletion', async () => {
+  expect(await errorsOfAStart({ DELETION_LEDGER_DIR: join(directory, 'a/b') })).toEqual([]);
+  expect(await readdir(join(directory, 'a/b'))).toEqual([]);
 });
 
-test('an emptied folder is logged at the start, and frees no receipt key', async () => {
+test('an emptied directory is logged at the start, and frees no receipt key', async () => {
   const { receiptKey } = await deleteAccount(await api.signUp());
-  await rm(join(folder, `${receiptHashOf(receiptKey)}.json`));
+  await rm(join(directory, `${receiptHashOf(receiptKey)}.json`));
   expect(await errorsOfAStart()).toEqual([expect.stringContaining('has lost entries')]);
   await member.delete('/me').send({ receiptKey }).expect(409);
 });
 
-test.each([
-  ['cannot be written', () => rm(folder, { recursive: true }).then(() => writeFile(folder, ''))],
-  [
-    'is missing after a deletion',
-    () => deleteAccount(member).then(() => rm(folder, { recursive: true })),
-  ],
-])('the server refuses to start when the folder %s', async (_fault, cause) => {
-  await api.addPerfume();
-  await cause();
-  const env = { ...api.env, PORT: await freePort() };
-  expect(await runProgram('dev/api/main.ts', { env }).ended).toEqual({
-    exitCode: 1,
-    output: expect.stringMatching(
-      /^Cannot write to the deletion ledger .* DELETION_LEDGER_DIR .*\n$/,
-    ),
+describe('the server refuses to start', () => {
+  async function expectStartupError(expectedOutput) {
+    // Prevents the dev entry from seeding.
+    await api.addPerfume();
+    const env = { ...api.env, PORT: await freePort() };
+    expect(await runProgram('dev/api/main.ts', { env }).ended).toEqual({
+      exitCode: 1,
+      output: expect.stringMatching(expectedOutput),
+    });
+  }
+
+  test('when the directory is not writable', async () => {
+    await rm(directory, { recursive: true });
+    await writeFile(directory, '');
+    await expectStartupError(/^Cannot write to the deletion ledger .* DELETION_LEDGER_DIR .*\n$/);
+  });
+
+  test('when the directory is missing after a deletion', async () => {
+    await deleteAccount(member);
+    await rm(directory, { recursive: true });
+    await expectStartupError('Cannot write to the deletion ledger');
+  });
+
+  test('when a pending entry is corrupt', async () => {
+    await addFile('{"userId":"');
+    await expectStartupError('Cannot apply 1 of 1 entries');
+  });
+
+  test('when the erasure of a pending entry fails', async () => {
+    await addTripwires(api.database);
+    await addFile(entryFor(member.id));
+    await withFailingWrites(api.database, 'users', member.id, () =>
+      expectStartupError('Cannot apply 1 of 1 entries'),
+    );
   });
 });

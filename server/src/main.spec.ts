@@ -1,12 +1,15 @@
 import { once } from 'node:events';
 import { Agent } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { Client } from 'pg';
 import { SMTPServer } from 'smtp-server';
+import { dropDatabase, siblingDatabaseUrl } from '../../dev/api/databases';
 import { waitUntil } from '../../test/server/wait-until';
 import { freePort } from '../../test/server/free-port';
 import { runProgram } from '../../test/server/run-program';
 import { createTestDatabase } from '../../test/server/test-database';
 import { visitorsOf } from '../../test/server/visitors';
+import { databaseNameOf } from './database/open-database';
 
 let testDatabase, smtp, env, guest, programs;
 
@@ -162,6 +165,17 @@ describe('the server refuses to start', () => {
   test('in one line when the port is taken', async () => {
     env.PORT = smtp.server.address().port;
     expect(await refusal()).toEqual([`Port ${env.PORT} is taken. Set PORT to a free port.`]);
+  });
+
+  test('on a database whose encoding is not UTF8', async () => {
+    const name = `${databaseNameOf(testDatabase.url)}_ascii`;
+    const client = new Client(testDatabase.url);
+    await client.connect();
+    await client.query(`CREATE DATABASE ${name} ENCODING SQL_ASCII LOCALE 'C' TEMPLATE template0`);
+    await client.end();
+    env.DATABASE_URL = siblingDatabaseUrl(testDatabase.url, name);
+    const output = await refusal().finally(() => dropDatabase(env.DATABASE_URL));
+    expect(output).toEqual([expect.stringContaining('The database encoding is SQL_ASCII')]);
   });
 
   test('on a database that the dev entry has seeded', async () => {

@@ -37,9 +37,22 @@ async function connect(url: string, pool: PoolConfig = {}): Promise<Database> {
   return new Database(source.manager);
 }
 
+/** In any other encoding, the length constraints miscount text, or emoji cannot be stored. */
+async function checkEncoding(database: Database): Promise<void> {
+  const [{ encoding }] = await database.rows<{ encoding: string }>(
+    `SELECT current_setting('server_encoding') AS encoding`,
+  );
+  if (encoding !== 'UTF8') {
+    throw new SetupError(
+      `The database encoding is ${encoding}. Set DATABASE_URL to a database with encoding UTF8.`,
+    );
+  }
+}
+
 /** Connects and migrates. Statements may run for as long as they need. */
 export async function openDatabase(url: string): Promise<Database> {
   const database = await connect(url);
+  await checkEncoding(database);
   await database.transaction(async tx => {
     await tx.lock('migrations');
     await database.orm.dataSource.runMigrations();

@@ -1,7 +1,14 @@
+import NetInfo from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
 import { anAccount, tokensFor } from './test/app/members';
 import { memoryDevice } from './test/app/memoryDevice';
-import { openSettings, renderApp, setConnected, storedText } from './test/app/renderApp';
+import {
+  openSettings,
+  renderApp,
+  setAppState,
+  setConnected,
+  storedText,
+} from './test/app/renderApp';
 import { lostConnection, refusal } from './test/app/scriptedApi';
 
 const account = anAccount();
@@ -59,4 +66,14 @@ test('the offline banner shows without a connection, and not while that is unkno
 
   await setConnected(null);
   expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('returning to the foreground refreshes the connection state', async () => {
+  await renderApp();
+  await setAppState('background');
+  NetInfo.refresh.mockClear();
+
+  await setAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { TokenPair } from '../shared/responses/accounts';
 import type { TokenStore } from './device';
 import { restoreLanguage } from './language';
-import { followConnectionAndFocus } from './queryClient';
+import { subscribeToNetworkAndAppState } from './queryClient';
 import { DEVICE_KEYS } from './storage';
 
 async function restoreTokens(tokenStore: TokenStore): Promise<TokenPair | null> {
@@ -16,7 +16,7 @@ async function restoreTokens(tokenStore: TokenStore): Promise<TokenPair | null> 
 
 /** Resolves to the stored tokens. If storage cannot be read, the app still opens, for a guest. */
 export async function launch(tokenStore: TokenStore): Promise<TokenPair | null> {
-  followConnectionAndFocus();
+  subscribeToNetworkAndAppState();
   const [tokens] = await Promise.allSettled([restoreTokens(tokenStore), restoreLanguage()]);
   return tokens.status === 'fulfilled' ? tokens.value : null;
 }

@@ -14,15 +14,22 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Has queries pause while offline, and catch up on reconnecting or returning to the app. */
-export function followConnectionAndFocus(): void {
-  // Left on, the reachability check calls a third party's server.
+/** Queries pause while offline, and refetch on reconnecting or returning to the foreground. */
+export function subscribeToNetworkAndAppState(): void {
+  // The default reachability check sends requests to a third-party server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(setOnline =>
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener(setFocused => {
-    const listener = AppState.addEventListener('change', state => setFocused(state === 'active'));
-    return () => listener.remove();
+    const subscription = AppState.addEventListener('change', state => {
+      // iOS reports `inactive` under Control Centre or a system dialog. That must not refetch.
+      setFocused(state !== 'background');
+      if (state === 'active') {
+        // iOS sends no connection events to an app in the background.
+        void NetInfo.refresh();
+      }
+    });
+    return () => subscription.remove();
   });
 }

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { anAccount } from '../../test/app/members';
 import { aPerfume } from '../../test/app/perfumes';
-import { pressControl, pullToRefresh, renderApp, setConnected } from '../../test/app/renderApp';
+import {
+  pressControl,
+  pullToRefresh,
+  renderApp,
+  setAppState,
+  setConnected,
+} from '../../test/app/renderApp';
 import { lostConnection } from '../../test/app/scriptedApi';
 
 const [iris, rose, fig, oud] = ['Iris', 'Rose', 'Fig', 'Oud'].map(name =>
@@ -140,4 +146,17 @@ test('offline, picks can be read but not changed', async () => {
   expect(first('checkbox', 'Wishlist')).toBeDisabled();
   expect(first('button', 'Not for me')).toBeDisabled();
   expect(screen.getByText(/Reconnect to make changes/)).toBeVisible();
+});
+
+test.each([
+  ['background', 1],
+  ['inactive', 0],
+])('returning from app state %s refetches the picks %i times', async (state, expectedCount) => {
+  const api = await openPicks();
+  const initialCount = api.requestsTo('GET /me/recommendations').length;
+
+  await setAppState(state);
+  await setAppState('active');
+
+  expect(api.requestsTo('GET /me/recommendations')).toHaveLength(initialCount + expectedCount);
 });

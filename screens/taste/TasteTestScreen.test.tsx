@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { anAccount } from '../../test/app/members';
 import {
   advanceTimers,
+  pressAndroidBack,
   pressControl,
   renderApp,
   setConnected,
@@ -170,4 +171,13 @@ test('a card that cannot be captured says so, and can be shared at the next try'
   expect(device.writtenFiles).toMatchObject([
     { name: 'scentiform-FLCQ.png', mimeType: 'image/png' },
   ]);
+});
+
+test('Android’s back button returns to the previous question', async () => {
+  await inTest();
+  await answer('AB');
+
+  await pressAndroidBack();
+
+  expect(screen.getByText('2 of 16')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { AppState, BackHandler, RefreshControl } from 'react-native';
 import App from '../../App';
 import { DEVICE_KEYS } from '../../services/storage';
 import { tokensFor } from './members';
@@ -56,6 +56,17 @@ export async function fill(label, text) {
 
 export async function pullToRefresh() {
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  await advanceTimers(1);
+}
+
+export async function pressAndroidBack() {
+  const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+  await act(async () => handleBackPress());
+}
+
+export async function setAppState(state) {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  act(() => listeners.forEach(listener => listener(state)));
   await advanceTimers(1);
 }
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { currentLanguage } from '../locales/i18n';
 import type { TokenPair } from '../shared/responses/accounts';
 import { ApiClient } from './apiClient';
@@ -5,7 +6,7 @@ import { Credentials } from './credentials';
 import type { DeviceServices } from './device';
 import { createPersistOptions } from './offlineCache';
 import { createQueryClient } from './queryClient';
-import { PersonalStorage } from './storage';
+import { DEVICE_KEYS, PersonalStorage } from './storage';
 import { createTransport } from './transport';
 
 /** `refused`: the server no longer accepts the member's tokens. */
@@ -34,18 +35,19 @@ export function openSession({ apiUrl, device, tokens, onEnd }: SessionOptions) {
   const offlineCache = createPersistOptions(storage, () => credentials.claims?.sub ?? 'guest');
   let ended: Promise<void> | undefined;
 
-  async function erase(): Promise<void> {
+  async function eraseLocalData(): Promise<void> {
     api.close();
     await Promise.allSettled([
       storage.erase(),
-      credentials.erase(),
+      // Without the `launched` key, the next launch clears the keychain again.
+      credentials.erase().catch(() => AsyncStorage.removeItem(DEVICE_KEYS.launched)),
       device.files.removeWrittenFiles(),
     ]);
     queryClient.clear();
   }
 
   function end(ending: Ending): Promise<void> {
-    ended ??= erase().then(() => onEnd(ending));
+    ended ??= eraseLocalData().then(() => onEnd(ending));
     return ended;
   }
 

@@ -1,6 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { anAccount } from '../../test/app/members';
-import { fill, openSettings, pressControl, renderApp, storedText } from '../../test/app/renderApp';
+import {
+  advanceTimers,
+  fill,
+  openSettings,
+  pressAndroidBack,
+  pressControl,
+  renderApp,
+  setConnected,
+  storedText,
+} from '../../test/app/renderApp';
 import { lostConnection, refusal } from '../../test/app/scriptedApi';
 
 const account = anAccount();
@@ -75,4 +85,51 @@ test.each([
   expect(api.requestsTo('POST /auth/signout')).toHaveLength(1);
   expect(device.keychain).toBeNull();
   expect(await storedText()).not.toContain(account.id);
+});
+
+test('a sign-out persists across a relaunch when the keychain could not be cleared', async () => {
+  const { device, relaunch } = await inSettings({
+    answers: { 'POST /auth/signout': lostConnection },
+  });
+  jest.spyOn(device.tokenStore, 'clear').mockRejectedValueOnce(new Error('Keystore error'));
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+  await screen.findByRole('tab', { name: 'Home', selected: true });
+
+  await relaunch();
+
+  expect(device.keychain).toBeNull();
+});
+
+test('Android’s back button asks before discarding a changed nickname', async () => {
+  await inSettings();
+  await fill('Nickname', 'iris');
+
+  await pressAndroidBack();
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeVisible();
+});
+
+test('a toast dismisses the keyboard', async () => {
+  await inSettings({ answers: { 'POST /me/avatar': lostConnection } });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressControl('Change photo');
+  await screen.findByText(/couldn’t reach/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('with isConnected %s, the return key sends %i requests', async (isConnected, expectedCount) => {
+  const { api } = await inSettings();
+  await fill('Nickname', 'iris');
+  await setConnected(isConnected);
+
+  fireEvent(screen.getByLabelText('Nickname'), 'submitEditing');
+  await advanceTimers(1);
+
+  expect(api.requestsTo('PUT /me/nickname')).toHaveLength(expectedCount);
 });

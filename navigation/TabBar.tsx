@@ -43,7 +43,7 @@ export default function TabBar({ state, descriptors, navigation, insets }: Botto
                   : navigation.navigate(route.name, route.params)
               }
               className={clsx(
-                'min-h-12 flex-1 items-center justify-center rounded-full py-1 active:opacity-70',
+                'min-h-12 grow items-center justify-center rounded-full py-1 active:opacity-70',
                 focused ? 'bg-accent' : 'bg-card',
               )}
             >

@@ -9,7 +9,7 @@ import { similarPerfumes } from '../../server/src/model/similar';
 import { trainModel } from '../../server/src/model/train';
 import { checkExtremes, type Votes } from './extremes';
 import { readPerfumes, readRows } from './files';
-import { brandMates, tfIdf } from './peers';
+import { brandMates, createTfIdfPeer } from './peers';
 import { mean, spearman } from './statistics';
 
 function axisCorrelations(model: Model, votes: Votes): number[] {
@@ -28,7 +28,7 @@ function axisCorrelations(model: Model, votes: Votes): number[] {
 export async function evaluateCommunity(folder: string) {
   const perfumes = await readPerfumes(path.join(folder, 'perfumes.csv'));
   const model = trainModel({ notes: NOTES, perfumes, members: [] });
-  const peer = tfIdf(model, perfumes);
+  const peer = createTfIdfPeer(model, perfumes);
 
   const reminders = groupBy(readRows(path.join(folder, 'reminds-of.csv')), ({ id }) => id);
   const recallOf = (similarTo: (id: string, leftOut: number[]) => string[]) =>

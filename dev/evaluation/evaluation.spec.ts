@@ -27,6 +27,27 @@ test('each of five draws hides one like of each member who has four', () => {
   }
 });
 
+describe('with a held-out.csv', () => {
+  let splits;
+  beforeAll(() => {
+    writeLines('held/ratings.csv', [RATINGS_HEADER, 'a,1,5', 'a,2,4', 'b,2,5']);
+    splits = readSplits(writeLines('held/held-out.csv', [RATINGS_HEADER, 'a,2,4']));
+  });
+
+  test('its rows are the only test cases', () => {
+    expect(splits.flatMap(({ cases }) => cases)).toEqual([
+      { member: 'a', perfumeId: '2', stars: 4 },
+    ]);
+  });
+
+  test('a row that ratings.csv repeats is excluded from training', () => {
+    const trainingRows = [...splits[0].members].flatMap(([memberId, { history }]) =>
+      Object.values(history).flatMap(ids => ids.map(id => `${memberId},${id}`)),
+    );
+    expect(trainingRows).toEqual(['a,1', 'b,2']);
+  });
+});
+
 test('the command measures the folder’s own held-out cases, and ends with its figures', async () => {
   const ids = Array.from({ length: 30 }, (_, id) => id);
   const isCologne = id => id < 15;

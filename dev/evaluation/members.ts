@@ -7,35 +7,37 @@ import { pickPerfumes } from '../../server/src/model/pick';
 import { tasteOf } from '../../server/src/model/taste';
 import { trainModel } from '../../server/src/model/train';
 import { readPerfumes } from './files';
-import { brandMates, itemKnn, tfIdf } from './peers';
+import { brandMates, createItemKnnPeer, createTfIdfPeer } from './peers';
 import { readSplits, type Split } from './ratings';
 import { mean } from './statistics';
 
 type Hits = Record<'ours' | 'tfIdf' | 'itemKnn', number>;
 
-const likesOf = ({ history: { rated4 = [], rated5 = [] } }: Member) => [...rated4, ...rated5];
+const getLikedIds = ({ history: { rated4 = [], rated5 = [] } }: Member) => [...rated4, ...rated5];
+const getRatedIds = ({ history }: Member) => Object.values(history).flat();
 
-function tryCases(perfumes: CataloguePerfume[], { cases, members }: Split) {
+function evaluateSplit(perfumes: CataloguePerfume[], { cases, members }: Split) {
   const model = trainModel({ notes: NOTES, perfumes, members: members.values() });
-  const byTerms = tfIdf(model, perfumes);
-  const byNeighbours = itemKnn(model, [...members.values()].map(likesOf));
+  const rankByTfIdf = createTfIdfPeer(model, perfumes);
+  const rankByItemKnn = createItemKnnPeer(model, [...members.values()].map(getRatedIds));
 
   return cases.map(({ member: memberId, perfumeId }) => {
     const member = members.get(memberId) ?? { axisScores: null, history: {} };
     const taste = tasteOf(model, member);
-    const hit = (ids: string[]) => Number(ids.slice(0, RECOMMENDATION_COUNT).includes(perfumeId));
-    const hitsWithout = (excluded: Set<number>): Hits => ({
-      ours: hit(nearestPerfumes(model, { ...taste, excluded })),
-      tfIdf: hit(byTerms(likesOf(member), excluded)),
-      itemKnn: hit(byNeighbours(likesOf(member), excluded)),
+    const countHit = (ids: string[]) =>
+      Number(ids.slice(0, RECOMMENDATION_COUNT).includes(perfumeId));
+    const countHits = (excluded: Set<number>): Hits => ({
+      ours: countHit(nearestPerfumes(model, { ...taste, excluded })),
+      tfIdf: countHit(rankByTfIdf(getLikedIds(member), excluded)),
+      itemKnn: countHit(rankByItemKnn(getRatedIds(member), excluded)),
     });
-    const ofKnownBrands = brandMates(model, taste.excluded);
-    const isNewBrand = ofKnownBrands.every(perfume => model.ids[perfume] !== perfumeId);
+    const knownBrandPerfumes = brandMates(model, taste.excluded);
+    const isNewBrand = knownBrandPerfumes.every(perfume => model.ids[perfume] !== perfumeId);
     const served = pickPerfumes(model, taste, nearestPerfumes(model, taste));
     return {
-      anyBrand: hitsWithout(taste.excluded),
-      newBrand: isNewBrand ? hitsWithout(new Set(ofKnownBrands)) : null,
-      served: hit(served.map(pick => pick.perfumeId)),
+      anyBrand: countHits(taste.excluded),
+      newBrand: isNewBrand ? countHits(new Set(knownBrandPerfumes)) : null,
+      served: countHit(served.map(pick => pick.perfumeId)),
     };
   });
 }
@@ -48,7 +50,7 @@ function hitRates(outcomes: Hits[]): Hits {
 /** How often a like that training never saw comes back in the top twelve. */
 export async function evaluateMembers(folder: string) {
   const perfumes = await readPerfumes(path.join(folder, 'perfumes.csv'));
-  const outcomes = readSplits(folder).flatMap(split => tryCases(perfumes, split));
+  const outcomes = readSplits(folder).flatMap(split => evaluateSplit(perfumes, split));
   return {
     hitRate: hitRates(outcomes.map(({ anyBrand }) => anyBrand)),
     newBrandHitRate: hitRates(outcomes.flatMap(({ newBrand }) => newBrand ?? [])),

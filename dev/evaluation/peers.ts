@@ -1,68 +1,73 @@
 import { RECOMMENDATION_COUNT } from '../../shared/limits';
 import { groupBy } from '../../server/src/catalogue/group-by';
 import type { CataloguePerfume } from '../../server/src/model/inputs';
+import { range } from '../../server/src/model/math/numbers';
 import {
   buildSparse,
+  mapRow,
   mapRows,
-  type Sparse,
+  type Row,
+  rowOf,
+  rowSize,
   sumRows,
   transpose,
   unitRow,
 } from '../../server/src/model/math/sparse';
 import type { Catalogue } from '../../server/src/model/model';
 import { positionsOf } from '../../server/src/model/opinions';
-import { matching } from '../../server/src/model/ranking/features';
-import { search } from '../../server/src/model/ranking/search';
+import { forSome, matching } from '../../server/src/model/ranking/features';
+import { type Scorer, search } from '../../server/src/model/ranking/search';
 
 /** A standard method: the twelve perfumes closest to some given ones, but for those left out. */
 export type Peer = (givenIds: string[], leftOut: Iterable<number>) => string[];
 
-function bySumOfCosines(catalogue: Catalogue, vectors: Sparse): Peer {
-  const units = mapRows(vectors, unitRow);
-  const turned = transpose(units);
-  return (givenIds, leftOut) => {
-    const profile = sumRows(
-      units,
-      new Map(positionsOf(catalogue, givenIds).map(perfume => [perfume, 1])),
+const KNN_SHRINKAGE = 10;
+
+/** A row with `value` at the index of each of `ids`. */
+const buildRow = (catalogue: Catalogue, ids: string[], value = 1): Row =>
+  new Map(positionsOf(catalogue, ids).map(perfume => [perfume, value]));
+
+function createPeer(catalogue: Catalogue, createScorer: (given: Row) => Scorer): Peer {
+  return (givenIds, excluded) => {
+    const scorer = createScorer(buildRow(catalogue, givenIds));
+    return search(catalogue, [[1, scorer]], excluded, RECOMMENDATION_COUNT).map(
+      perfume => catalogue.ids[perfume],
     );
-    const best = search(catalogue, [[1, matching(turned, profile)]], leftOut, RECOMMENDATION_COUNT);
-    return best.map(perfume => catalogue.ids[perfume]);
   };
 }
 
-export function tfIdf(catalogue: Catalogue, perfumes: CataloguePerfume[]): Peer {
-  const uses = perfumes.flatMap(({ id, noteIds, accords }) =>
+/** Sums the cosines of tf-idf vectors of notes and accords. */
+export function createTfIdfPeer(catalogue: Catalogue, perfumes: CataloguePerfume[]): Peer {
+  const postings = perfumes.flatMap(({ id, noteIds, accords }) =>
     [...noteIds, ...accords.map(accord => `accord ${accord}`)].map(term => ({ id, term })),
   );
-  const holders = [...groupBy(uses, ({ term }) => term).values()].map(group =>
-    group.map(({ id }) => id),
+  const postingLists = [...groupBy(postings, ({ term }) => term).values()].map(list =>
+    list.map(({ id }) => id),
   );
-  return bySumOfCosines(
-    catalogue,
-    byPerfume(catalogue, holders, ids => Math.log(perfumes.length / ids.length)),
+  const idfWeights = buildSparse(postingLists, catalogue.ids.length, ids =>
+    buildRow(catalogue, ids, Math.log(perfumes.length / ids.length)),
   );
+  const byPerfume = mapRows(transpose(idfWeights), unitRow);
+  const byTerm = transpose(byPerfume);
+  return createPeer(catalogue, given => matching(byTerm, sumRows(byPerfume, given)));
 }
 
-export function itemKnn(catalogue: Catalogue, likesOfMembers: string[][]): Peer {
-  return bySumOfCosines(
-    catalogue,
-    byPerfume(catalogue, likesOfMembers, () => 1),
-  );
-}
-
-/** A row for each perfume, with a column for each of the groups that it is in. */
-function byPerfume(
-  catalogue: Catalogue,
-  groups: string[][],
-  weightOf: (ids: string[]) => number,
-): Sparse {
-  return transpose(
-    buildSparse(
-      groups,
-      catalogue.ids.length,
-      ids => new Map(positionsOf(catalogue, ids).map(perfume => [perfume, weightOf(ids)])),
+/**
+ * Sums the cosines of co-occurrence over all ratings. Without `KNN_SHRINKAGE`, two perfumes whose
+ * only rating is by the same member would have a cosine of 1.
+ */
+export function createItemKnnPeer(catalogue: Catalogue, ratedIdsByMember: string[][]): Peer {
+  const perfumeCount = catalogue.ids.length;
+  const byMember = buildSparse(ratedIdsByMember, perfumeCount, ids => buildRow(catalogue, ids));
+  const byPerfume = transpose(byMember);
+  const norms = range(perfumeCount).map(perfume => Math.sqrt(rowSize(byPerfume, perfume)));
+  const similarities = buildSparse(range(perfumeCount), perfumeCount, perfume =>
+    mapRow(
+      sumRows(byMember, rowOf(byPerfume, perfume)),
+      (sharedCount, other) => sharedCount / (norms[perfume] * norms[other] + KNN_SHRINKAGE),
     ),
   );
+  return createPeer(catalogue, given => forSome(sumRows(similarities, given)));
 }
 
 /** All perfumes of the same brands as these. */

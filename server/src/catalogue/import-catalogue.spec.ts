@@ -95,6 +95,14 @@ describe('an import', () => {
     ]);
   });
 
+  it('reuses the brand of the same name when two stored brands are aliases', async () => {
+    await database.rows("INSERT INTO brands (name) VALUES ('Mugler'), ('Thierry Mugler')");
+    await importLines([HEADER, 'Mugler,Angel']);
+    expect(
+      await database.rows('SELECT b.name FROM perfumes p JOIN brands b ON b.id = p.brand_id'),
+    ).toEqual([{ name: 'Mugler' }]);
+  });
+
   it('reads the notes of every perfume again once the note table has changed', async () => {
     await importLines(ROWS);
     await database.rows("UPDATE notes SET id = 'agar' WHERE id = 'oud'");

@@ -3,10 +3,11 @@ import { fold, foldWords } from '../fold';
 import { CONCENTRATION_IN_NAME, isSideProduct, productFormOf, withEdition } from '../product-form';
 import { remembering } from '../remembering';
 
-/** Houses that the public files call by different names, folded. */
+/** Maps a folded brand name to its canonical key, where the public files differ. */
 const BRAND_ALIASES = new Map([
   ['afnanperfumes', 'afnan'],
   ['annickgoutal', 'goutal'],
+  ['aquolina', 'pinksugar'],
   ['bulgari', 'bvlgari'],
   ['bykilian', 'kilian'],
   ['christiandior', 'dior'],

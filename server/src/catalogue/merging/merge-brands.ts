@@ -22,11 +22,14 @@ function settle<Field extends 'brand' | 'country' | 'niche'>(
 /** The brands of these listings by `brandKey`, with the ids of those that are stored. */
 export function mergeBrands(storedBrands: Brand[], allListings: Listing[]): Map<string, Brand> {
   const brands = new Map(storedBrands.map(brand => [brandKey(brand.name), brand]));
+  const idsByName = new Map(storedBrands.map(brand => [brand.name, brand.id]));
   for (const [key, listings] of groupBy(allListings, ({ facts }) => brandKey(facts.brand))) {
     const stored = brands.get(key);
+    const name = settle('brand', listings, stored?.name);
     brands.set(key, {
-      id: stored?.id ?? randomUUID(),
-      name: settle('brand', listings, stored?.name),
+      // After an alias is added, two stored brands can share `key`, and `brands.name` is unique.
+      id: idsByName.get(name) ?? stored?.id ?? randomUUID(),
+      name,
       country: settle('country', listings, stored?.country) ?? stored?.country ?? null,
       niche: settle('niche', listings, stored?.niche) ?? stored?.niche ?? false,
     });

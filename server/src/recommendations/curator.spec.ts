@@ -69,6 +69,12 @@ test.each([
   },
 );
 
+test('a curator timeout is logged with its cause', async () => {
+  curateWith(hangingCurator);
+  await setOf(member);
+  expect(api.logs.join()).toContain('Curator.pick timed out');
+});
+
 test('a set that was being made during a retake is made again', async () => {
   curateWith(trainedCurator);
   const expected = idsOf(await setOf(await signUpTested(api, [0, 0, 0, 0])));

@@ -1,11 +1,11 @@
-import { firstValueFrom, from, timeout } from 'rxjs';
+import { firstValueFrom, from, throwError, timeout } from 'rxjs';
 import { SECOND } from '../../../shared/durations';
 import { RECOMMENDATION_COUNT } from '../../../shared/limits';
 import type { PickedPerfume } from '../model/evidence';
 import type { PickRequest } from './model-thread';
 import type { ServingModel } from './serving-model';
 
-const TIME_OUT = 3 * SECOND;
+const TIMEOUT = 3 * SECOND;
 
 /** Picks twelve perfumes from the candidates, each with the evidence for it. */
 export abstract class Curator {
@@ -14,14 +14,24 @@ export abstract class Curator {
 
 export const trainedCurator: Curator = { pick: (request, model) => model.ask('pick', request) };
 
-/** The picks that a curator adds to the kept ones. Throws if it is slow or its answer is bad. */
-export async function askCurator(curator: Curator, request: PickRequest, model: ServingModel) {
-  const answer = await firstValueFrom(from(curator.pick(request, model)).pipe(timeout(TIME_OUT)));
+const createTimeoutError = () => new Error(`Curator.pick timed out after ${TIMEOUT} ms.`);
+
+/** Returns the picks that `curator` adds to `request.kept`. Throws on a timeout or invalid picks. */
+export async function requestPicks(curator: Curator, request: PickRequest, model: ServingModel) {
+  const picks = await firstValueFrom(
+    from(curator.pick(request, model)).pipe(
+      timeout({ first: TIMEOUT, with: () => throwError(createTimeoutError) }),
+    ),
+  );
   const keptIds = request.kept.map(pick => pick.perfumeId);
-  const offered = new Set([...keptIds, ...request.candidateIds]);
-  const picked = new Set(answer.map(pick => pick.perfumeId).filter(id => offered.has(id)));
-  if (picked.size < answer.length || picked.size < Math.min(offered.size, RECOMMENDATION_COUNT)) {
-    throw new Error('The answer has unknown, repeated or too few perfumes.');
+  const allowedIds = new Set([...keptIds, ...request.candidateIds]);
+  const validIds = new Set(picks.map(pick => pick.perfumeId).filter(id => allowedIds.has(id)));
+  const expectedCount = Math.min(allowedIds.size, RECOMMENDATION_COUNT);
+  if (validIds.size < picks.length || validIds.size < expectedCount) {
+    throw new Error(
+      `Curator.pick returned ${picks.length} picks with ${validIds.size} distinct valid ids, ` +
+        `expected ${expectedCount}.`,
+    );
   }
-  return answer.filter(pick => !keptIds.includes(pick.perfumeId));
+  return picks.filter(pick => !keptIds.includes(pick.perfumeId));
 }

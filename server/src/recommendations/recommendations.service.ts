@@ -8,7 +8,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { PerfumeReader } from '../perfumes/perfume-reader';
 import { memberFromRow } from '../training/member-columns';
-import { askCurator, Curator } from './curator';
+import { Curator, requestPicks } from './curator';
 import { type Place, refilled, standingPicks, withUndoneDismissals } from './places';
 import { type Grounds, wordReason } from './reasons/word-reason';
 import { ServingModel } from './serving-model';
@@ -62,7 +62,7 @@ export class RecommendationsService {
     await this.model.follow(basis.modelId);
     const { candidateIds, closest } = await this.model.ask('nearest', member);
     try {
-      const added = await askCurator(this.curator, { member, candidateIds, kept }, this.model);
+      const added = await requestPicks(this.curator, { member, candidateIds, kept }, this.model);
       const placesToSave = refilled(member, places, added);
       return { picks: standingPicks(member, placesToSave), placesToSave };
     } catch (error) {

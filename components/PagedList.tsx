@@ -83,7 +83,7 @@ export default function PagedList<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View className="grow">
-          <QueryView query={query} skeleton={skeleton}>
+          <QueryView compact={header !== undefined} query={query} skeleton={skeleton}>
             {() => empty}
           </QueryView>
         </View>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../hooks/useOnline';
 import { failedWith, isNotFoundOrForbidden } from '../services/apiError';
 import { errorMessage } from '../utils/errorMessage';
+import CompactEmptyState from './CompactEmptyState';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
 
@@ -18,6 +19,8 @@ export interface QueryState<Data> {
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
+  /** Renders the offline and error states as a small card, for one section of a screen. */
+  compact?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -25,18 +28,20 @@ interface QueryViewProps<Data> {
 export default function QueryView<Data>({
   query,
   skeleton = <Skeleton count={3} />,
+  compact,
   children,
 }: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const { data, error, refetch } = query;
+  const Fallback = compact ? CompactEmptyState : EmptyState;
 
   if (data !== undefined && !isNotFoundOrForbidden(error)) {
     return children(data);
   }
   if (!isOnline) {
     return (
-      <EmptyState
+      <Fallback
         icon={WifiOff}
         title={t('common.offline.title')}
         message={t('common.offline.message')}
@@ -47,9 +52,9 @@ export default function QueryView<Data>({
     return skeleton;
   }
   return failedWith(error, 'not_found') ? (
-    <EmptyState icon={SearchX} title={t('common.gone')} message={errorMessage(error)} />
+    <Fallback icon={SearchX} title={t('common.gone')} message={errorMessage(error)} />
   ) : (
-    <EmptyState
+    <Fallback
       icon={CircleAlert}
       title={t('common.loadFailed')}
       message={errorMessage(error)}

@@ -40,8 +40,13 @@ export default function PerfumeRail({ title, action, query }: PerfumeRailProps) 
     <View testID="perfume-rail" className="gap-3">
       <SectionHeader title={title} action={action} />
       <QueryView
+        compact
         query={query}
-        skeleton={<Skeleton horizontal count={4} className="mb-10 h-[124px] w-[124px]" />}
+        skeleton={
+          <View className="-mr-5">
+            <Skeleton horizontal count={4} className="mb-10 h-[124px] w-[124px]" />
+          </View>
+        }
       >
         {perfumes =>
           perfumes.length > 0 ? (

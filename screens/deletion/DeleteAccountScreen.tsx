@@ -30,32 +30,34 @@ export default function DeleteAccountScreen() {
 
   return (
     <Screen title={t('deletion.title')}>
-      <StyledText tone="quiet">{t('deletion.intro')}</StyledText>
-      <QueryView query={preview} skeleton={<Skeleton className="h-56" />}>
-        {counts => <Consequences preview={counts} erasePostsNow={erasePostsNow} />}
-      </QueryView>
-      <ToggleRow
-        label={t('deletion.erasePostsNow')}
-        value={erasePostsNow}
-        onChange={setErasePostsNow}
-        disabled={deletion.isPending}
-      />
-      <Button
-        variant="secondary"
-        label={t('deletion.download')}
-        busy={dataExport.isPending}
-        disabled={!isOnline || deletion.isPending}
-        onPress={dataExport.mutate}
-      />
-      <OfflineNotice />
-      <QueryView query={account} skeleton={<Skeleton />}>
+      <QueryView query={account}>
         {member => (
-          <TypedConfirmation
-            account={member}
-            disabled={!isOnline || dataExport.isPending}
-            busy={deletion.isPending}
-            onConfirm={() => deletion.mutate({ receiptKey, erasePostsNow })}
-          />
+          <>
+            <StyledText tone="quiet">{t('deletion.intro')}</StyledText>
+            <QueryView compact query={preview} skeleton={<Skeleton className="h-56" />}>
+              {counts => <Consequences preview={counts} erasePostsNow={erasePostsNow} />}
+            </QueryView>
+            <ToggleRow
+              label={t('deletion.erasePostsNow')}
+              value={erasePostsNow}
+              onChange={setErasePostsNow}
+              disabled={deletion.isPending}
+            />
+            <Button
+              variant="secondary"
+              label={t('deletion.download')}
+              busy={dataExport.isPending}
+              disabled={!isOnline || deletion.isPending}
+              onPress={dataExport.mutate}
+            />
+            <OfflineNotice />
+            <TypedConfirmation
+              account={member}
+              disabled={!isOnline || dataExport.isPending}
+              busy={deletion.isPending}
+              onConfirm={() => deletion.mutate({ receiptKey, erasePostsNow })}
+            />
+          </>
         )}
       </QueryView>
     </Screen>

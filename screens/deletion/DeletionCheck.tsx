@@ -20,7 +20,7 @@ export default function DeletionCheck({ request }: { request: DeletionRequest })
       title={t('deletion.checking.title')}
       message={t('deletion.checking.message')}
     >
-      <QueryView query={check} skeleton={<Skeleton className="h-56" />}>
+      <QueryView compact query={check} skeleton={<Skeleton className="h-56" />}>
         {() => null}
       </QueryView>
     </OutcomeLayout>

@@ -7,23 +7,23 @@ import { useViewer } from '../../hooks/useViewer';
 import PicksRail from './PicksRail';
 import TestInvitation from './TestInvitation';
 
-/** A member's picks or, until there are any, the way to them. */
+/** Renders the member's picks, or the test invitation while there is no `scentCode`. */
 export default function HomePicks() {
   const navigation = useNavigation();
   const { isSignedIn } = useViewer();
   const account = useAccount();
   const openPicks = () => navigation.navigate('Tabs', { screen: 'ForYou' });
-  // A guest may turn out to be a member who has taken the test already.
-  const start = useMembersOnly(() =>
+  // After sign-in, the account may already have a `scentCode`.
+  const acceptInvitation = useMembersOnly(() =>
     account.data?.scentCode ? openPicks() : navigation.navigate('TasteTest'),
   );
-  const invitation = <TestInvitation onAccept={start} />;
+  const invitation = <TestInvitation onAccept={acceptInvitation} />;
 
   if (!isSignedIn) {
     return invitation;
   }
   return (
-    <QueryView query={account} skeleton={<Skeleton className="h-48" />}>
+    <QueryView compact query={account} skeleton={<Skeleton className="h-48" />}>
       {({ scentCode }) =>
         scentCode ? <PicksRail code={scentCode} onOpenAll={openPicks} /> : invitation
       }

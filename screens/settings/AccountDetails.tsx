@@ -10,7 +10,7 @@ export default function AccountDetails() {
   const { t } = useTranslation();
   const toast = useToast();
   return (
-    <QueryView query={useAccount()} skeleton={<Skeleton className="h-24" count={2} />}>
+    <QueryView compact query={useAccount()} skeleton={<Skeleton className="h-24" count={2} />}>
       {account => (
         <>
           <AvatarEditor account={account} />

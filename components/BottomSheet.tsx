@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,8 +12,10 @@ interface BottomSheetProps {
   visible: boolean;
   title: string;
   onClose(): void;
-  /** False gives a tall sheet of fixed height, for a list that scrolls by itself. */
+  /** Pass false when `children` contain their own scroll view. The sheet's height is then fixed. */
   scroll?: boolean;
+  /** Rendered below the scrolling content, so it is always visible. */
+  footer: ReactNode;
 }
 
 export default function BottomSheet({
@@ -21,6 +23,7 @@ export default function BottomSheet({
   title,
   onClose,
   scroll = true,
+  footer,
   children,
 }: PropsWithChildren<BottomSheetProps>) {
   const { t } = useTranslation();
@@ -37,15 +40,13 @@ export default function BottomSheet({
           className="py-2 pl-5 pr-2"
         />
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-5 pb-5"
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5">
             {children}
           </ScrollView>
         ) : (
-          <View className="flex-1 gap-3 px-5 pb-4">{children}</View>
+          <View className="flex-1 gap-3 px-5">{children}</View>
         )}
+        <View className="px-5 pb-4 pt-3">{footer}</View>
       </View>
     </Overlay>
   );

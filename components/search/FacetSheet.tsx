@@ -19,6 +19,7 @@ export default function FacetSheet({ facet, onClose, ...selection }: FacetSheetP
       title={t(`discovery.filters.${facet}.name`)}
       scroll={!isLookup(facet)}
       onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <StyledText variant="caption" tone="quiet">
         {t(`discovery.filters.${facet}.hint`)}
@@ -30,7 +31,6 @@ export default function FacetSheet({ facet, onClose, ...selection }: FacetSheetP
           <FilterOption key={option.id} option={option} {...selection} />
         ))
       )}
-      <Button label={t('common.done')} onPress={onClose} />
     </BottomSheet>
   );
 }

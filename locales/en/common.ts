@@ -15,6 +15,7 @@ export const common = {
   settings: 'Settings',
   loading: 'Loading',
   loadFailed: 'This didn’t load',
+  invalidForm: 'A field above needs your attention.',
   gone: 'Nothing here',
   deletedUser: DELETED_USER_LABEL.en,
   tabs: { Home: 'Home', Search: 'Search', ForYou: 'For you', Profile: 'Profile' },

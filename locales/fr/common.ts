@@ -16,6 +16,7 @@ export const common: typeof english = {
   settings: 'Réglages',
   loading: 'Chargement',
   loadFailed: 'Le chargement a échoué',
+  invalidForm: 'Un champ est à corriger plus haut.',
   gone: 'Il n’y a rien ici',
   deletedUser: DELETED_USER_LABEL.fr,
   tabs: { Home: 'Accueil', Search: 'Recherche', ForYou: 'Pour vous', Profile: 'Profil' },
@@ -23,7 +24,7 @@ export const common: typeof english = {
     title: 'Vous êtes hors ligne',
     message: 'Ce contenu s’affichera dès le retour de la connexion.',
     banner: 'Hors ligne. Contenu enregistré.',
-    readOnly: 'Vous êtes hors ligne. Toute modification nécessite une connexion.',
+    readOnly: 'Aucune modification n’est possible hors ligne.',
   },
   discard: {
     title: 'Abandonner vos modifications\u00A0?',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import DiscardGuard from '../../components/DiscardGuard';
+import InvalidFormHint from '../../components/InvalidFormHint';
 import Screen from '../../components/Screen';
 import FilterChips from '../../components/search/FilterChips';
 import SectionHeader from '../../components/SectionHeader';
@@ -62,6 +63,7 @@ export default function BannerEditorScreen({ route }: StackScreenProps<'BannerEd
         value={active}
         onChange={shown => form.setFieldValue('active', shown)}
       />
+      <InvalidFormHint form={form} />
       <SubmitButton form={form} label={t('common.save')} />
       <DiscardGuard when={form.dirty && !save.isSuccess} />
     </Screen>

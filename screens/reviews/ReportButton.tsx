@@ -41,6 +41,7 @@ export default function ReportButton(target: PostTarget) {
         visible={isOpen}
         title={t(`community.report.${target.targetType}`)}
         onClose={() => setOpen(false)}
+        footer={<SubmitButton form={form} label={t('community.report.send')} />}
       >
         <TextField
           {...form.getTextFieldProps('reason')}
@@ -50,7 +51,6 @@ export default function ReportButton(target: PostTarget) {
           limit={REPORT_REASON_LENGTH.max}
           inputClassName="h-24"
         />
-        <SubmitButton form={form} label={t('community.report.send')} />
       </BottomSheet>
     </>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import DiscardGuard from '../../components/DiscardGuard';
+import InvalidFormHint from '../../components/InvalidFormHint';
 import SubmitButton from '../../components/SubmitButton';
 import TextField from '../../components/TextField';
 import { useToast } from '../../contexts/ToastContext';
@@ -60,6 +61,7 @@ export default function ReviewForm({ perfumeId, review }: { perfumeId: string; r
           onChange={mark => form.setFieldValue(quality, mark)}
         />
       ))}
+      <InvalidFormHint form={form} />
       <SubmitButton form={form} label={t('common.save')} />
       {review && (
         <DeletePostButton

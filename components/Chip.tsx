@@ -49,7 +49,8 @@ export default function Chip({
     >
       <View
         className={clsx(
-          'flex-row items-center justify-center gap-1 rounded-full border px-3 py-1.5',
+          'flex-row items-center justify-center gap-1 rounded-full border py-1.5 pl-3',
+          TrailingIcon ? 'pr-2' : 'pr-3',
           surface,
         )}
       >

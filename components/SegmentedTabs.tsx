@@ -6,14 +6,14 @@ interface SegmentedTabsProps<Option> {
   options: readonly Option[];
   value: Option;
   onChange(option: NoInfer<Option>): void;
-  labelOf(option: Option): string;
+  getLabel(option: Option): string;
 }
 
 export default function SegmentedTabs<Option extends string>({
   options,
   value,
   onChange,
-  labelOf,
+  getLabel,
 }: SegmentedTabsProps<Option>) {
   return (
     <View role="tablist" className="flex-row rounded-full border border-rule bg-card p-0.5">
@@ -24,16 +24,17 @@ export default function SegmentedTabs<Option extends string>({
           aria-selected={option === value}
           onPress={() => onChange(option)}
           className={clsx(
-            'min-h-11 flex-1 justify-center rounded-full px-2 active:opacity-70',
+            'min-h-11 min-w-11 shrink grow justify-center rounded-full px-1 active:opacity-70',
             option === value ? 'bg-accent' : 'bg-card',
           )}
         >
           <StyledText
             variant="label"
             tone={option === value ? 'inverse' : 'quiet'}
+            maxFontSizeMultiplier={1.3}
             className="text-center"
           >
-            {labelOf(option)}
+            {getLabel(option)}
           </StyledText>
         </Pressable>
       ))}

@@ -7,21 +7,21 @@ import Avatar from '../Avatar';
 import StyledText from '../StyledText';
 import HiddenTag from './HiddenTag';
 
-type SignedPost = Pick<Review, 'author' | 'createdAt' | 'status'> &
+type BylinePost = Pick<Review, 'author' | 'createdAt' | 'status'> &
   Partial<Pick<Review, 'editedAt'>>;
 
 export default function Byline({
   post: { author, createdAt, editedAt, status },
 }: {
-  post: SignedPost;
+  post: BylinePost;
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const date = formatDate(createdAt);
-  const signature = (
+  const authorRow = (
     <View className="min-h-11 flex-row items-center gap-3">
       <Avatar member={author} size={36} />
-      <View className="flex-1">
+      <View className="shrink">
         <StyledText variant="bodyStrong" tone={author ? 'ink' : 'quiet'} numberOfLines={1}>
           {formatAuthor(author)}
         </StyledText>
@@ -32,18 +32,18 @@ export default function Byline({
     </View>
   );
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="max-w-full grow">
         {author ? (
           <Pressable
             role="button"
             onPress={() => navigation.navigate('Member', { userId: author.id })}
             className="active:opacity-70"
           >
-            {signature}
+            {authorRow}
           </Pressable>
         ) : (
-          signature
+          authorRow
         )}
       </View>
       <HiddenTag status={status} />

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { COLORS } from '../../theme/colors';
@@ -38,13 +38,15 @@ export default function OptionCard({
     >
       <View className="min-h-28 grow">
         <Illustration picture={picture} />
+        {chosen && (
+          <View className="absolute right-3 top-3 rounded-full border-2 border-card bg-accent p-1">
+            <Check size={18} color={COLORS.inverse} />
+          </View>
+        )}
       </View>
-      <View className="flex-row items-center gap-3 px-4 py-3">
-        <View className="flex-1">
-          <StyledText variant="heading">{label}</StyledText>
-          <StyledText tone="quiet">{hint}</StyledText>
-        </View>
-        {chosen && <CircleCheck size={22} color={COLORS.accent} />}
+      <View className="px-4 py-3">
+        <StyledText variant="heading">{label}</StyledText>
+        <StyledText tone="quiet">{hint}</StyledText>
       </View>
     </Pressable>
   );

@@ -13,6 +13,16 @@ textarea {
   outline: none;
 }
 
+/* A native multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* Yoga's default is `flexShrink: 0`, so a long label does not shrink its icon. */
+svg {
+  flex-shrink: 0;
+}
+
 /* Gesture Handler sets `touch-action: none` inline, which blocks scrolling over the carousel. */
 [style*='touch-action: none'] {
   touch-action: pan-y !important;

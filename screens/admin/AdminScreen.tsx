@@ -20,7 +20,7 @@ export default function AdminScreen() {
           options={SECTIONS}
           value={section}
           onChange={setSection}
-          labelOf={option => t(`admin.sections.${option}`)}
+          getLabel={option => t(`admin.sections.${option}`)}
         />
         <OfflineNotice />
       </View>

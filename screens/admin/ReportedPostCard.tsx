@@ -27,7 +27,7 @@ export default function ReportedPostCard({ post, queue }: ReportedPostCardProps)
     busy: isPending && variables === action,
     disabled: !isOnline || isPending,
     onPress: () => mutateAsync(action).catch(toast.showError),
-    className: 'flex-1',
+    className: 'grow',
   });
 
   return (
@@ -45,7 +45,7 @@ export default function ReportedPostCard({ post, queue }: ReportedPostCardProps)
           <StyledText variant="caption">{reason || t('admin.reports.erasedReason')}</StyledText>
         </View>
       ))}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           {...getButtonProps('restore')}
           variant="secondary"

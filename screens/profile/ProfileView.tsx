@@ -29,7 +29,7 @@ export default function ProfileView({ userId }: { userId: string }) {
   const query = useProfile(userId);
   const entries = useProfileList(userId, list);
 
-  const tabLabel = ({ reviewCount, shelfCounts }: Profile, tab: ProfileList) =>
+  const getTabLabel = ({ reviewCount, shelfCounts }: Profile, tab: ProfileList) =>
     tab === 'reviews'
       ? `${formatNumber(reviewCount)}\n${t('community.profile.reviews')}`
       : `${formatNumber(shelfCounts[tab])}\n${t(`common.shelves.${tab}`)}`;
@@ -66,7 +66,7 @@ export default function ProfileView({ userId }: { userId: string }) {
                 options={PROFILE_LISTS}
                 value={list}
                 onChange={setList}
-                labelOf={tab => tabLabel(profile, tab)}
+                getLabel={tab => getTabLabel(profile, tab)}
               />
             </View>
           }

@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import StyledText from '../../components/StyledText';
-import Tag from '../../components/Tag';
 import type { SimilarUser } from '../../shared/responses/community';
 
 export default function SimilarUserRow({ member }: { member: SimilarUser }) {
@@ -23,15 +22,18 @@ export default function SimilarUserRow({ member }: { member: SimilarUser }) {
             {member.nickname}
           </StyledText>
           <StyledText variant="caption" tone="quiet">
+            <StyledText variant="label" tone="accent">
+              {member.scentCode}
+            </StyledText>
+            {' · '}
             {t(`taste.identities.${member.scentCode}.title`)}
           </StyledText>
           {member.sharedPerfumes > 0 && (
-            <StyledText variant="caption" tone="accent">
+            <StyledText variant="caption" tone="quiet">
               {t('community.similar.shared', { count: member.sharedPerfumes })}
             </StyledText>
           )}
         </View>
-        <Tag label={member.scentCode} />
       </Card>
     </Pressable>
   );

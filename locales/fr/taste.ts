@@ -127,7 +127,8 @@ export const taste: typeof english = {
       },
       high: {
         pole: 'Chaud',
-        meaning: 'Vous aimez ce qui enveloppe\u00A0: les épices, l’ambre, le feu de bois.',
+        meaning:
+          'W comme «\u00A0warm\u00A0». Vous aimez ce qui enveloppe\u00A0: les épices, l’ambre, le feu de bois.',
       },
     },
     b: {
@@ -151,10 +152,15 @@ export const taste: typeof english = {
     },
     d: {
       measure: 'Audace',
-      low: { pole: 'Discret', meaning: 'Vous vous parfumez pour vous, et pour qui s’approche.' },
+      low: {
+        pole: 'Discret',
+        meaning:
+          'Q comme «\u00A0quiet\u00A0». Vous vous parfumez pour vous, et pour qui s’approche.',
+      },
       high: {
         pole: 'Affirmé',
-        meaning: 'Vous vous parfumez pour qu’on vous remarque et qu’on s’en souvienne.',
+        meaning:
+          'B comme «\u00A0bold\u00A0». Vous vous parfumez pour qu’on vous remarque et qu’on s’en souvienne.',
       },
     },
   },

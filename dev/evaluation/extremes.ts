@@ -1,8 +1,8 @@
 import { AXES, type AxisScores, MAX_AXIS_SCORE } from '../../shared/taste';
 import type { Model } from '../../server/src/model/model';
-import { nearestPerfumes } from '../../server/src/model/nearest';
+import { findNearestPerfumes } from '../../server/src/model/nearest';
 import { pickPerfumes } from '../../server/src/model/pick';
-import { tasteOf } from '../../server/src/model/taste';
+import { buildTaste } from '../../server/src/model/taste';
 import { mean } from './statistics';
 
 /** For a perfume's id, how warm, deep, sweet and bold people find it. */
@@ -16,8 +16,10 @@ const EXTREMES = ENDS.flatMap(a =>
 /** How far apart the sets of newcomers with the 16 extreme answers are. */
 export function checkExtremes(model: Model, votes: Votes) {
   const setFor = (axisScores: AxisScores) => {
-    const taste = tasteOf(model, { axisScores, history: {} });
-    return pickPerfumes(model, taste, nearestPerfumes(model, taste)).map(pick => pick.perfumeId);
+    const taste = buildTaste(model, { axisScores, history: {} });
+    return pickPerfumes(model, taste, findNearestPerfumes(model, taste)).map(
+      pick => pick.perfumeId,
+    );
   };
   const flips = AXES.flatMap((axis, index) => {
     const meanVote = (scores: AxisScores) =>

@@ -2,9 +2,9 @@ import path from 'node:path';
 import { RECOMMENDATION_COUNT } from '../../shared/limits';
 import { NOTES } from '../../server/src/catalogue/notes/resolve-note';
 import type { CataloguePerfume, Member } from '../../server/src/model/inputs';
-import { nearestPerfumes } from '../../server/src/model/nearest';
+import { findNearestPerfumes } from '../../server/src/model/nearest';
 import { pickPerfumes } from '../../server/src/model/pick';
-import { tasteOf } from '../../server/src/model/taste';
+import { buildTaste } from '../../server/src/model/taste';
 import { trainModel } from '../../server/src/model/train';
 import { readPerfumes } from './files';
 import { brandMates, createItemKnnPeer, createTfIdfPeer } from './peers';
@@ -23,17 +23,17 @@ function evaluateSplit(perfumes: CataloguePerfume[], { cases, members }: Split) 
 
   return cases.map(({ member: memberId, perfumeId }) => {
     const member = members.get(memberId) ?? { axisScores: null, history: {} };
-    const taste = tasteOf(model, member);
+    const taste = buildTaste(model, member);
     const countHit = (ids: string[]) =>
       Number(ids.slice(0, RECOMMENDATION_COUNT).includes(perfumeId));
     const countHits = (excluded: Set<number>): Hits => ({
-      ours: countHit(nearestPerfumes(model, { ...taste, excluded })),
+      ours: countHit(findNearestPerfumes(model, { ...taste, excluded })),
       tfIdf: countHit(rankByTfIdf(getLikedIds(member), excluded)),
       itemKnn: countHit(rankByItemKnn(getRatedIds(member), excluded)),
     });
     const knownBrandPerfumes = brandMates(model, taste.excluded);
     const isNewBrand = knownBrandPerfumes.every(perfume => model.ids[perfume] !== perfumeId);
-    const served = pickPerfumes(model, taste, nearestPerfumes(model, taste));
+    const served = pickPerfumes(model, taste, findNearestPerfumes(model, taste));
     return {
       anyBrand: countHits(taste.excluded),
       newBrand: isNewBrand ? countHits(new Set(knownBrandPerfumes)) : null,

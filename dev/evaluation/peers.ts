@@ -15,8 +15,8 @@ import {
 } from '../../server/src/model/math/sparse';
 import type { Catalogue } from '../../server/src/model/model';
 import { positionsOf } from '../../server/src/model/opinions';
-import { forSome, matching } from '../../server/src/model/ranking/features';
-import { type Scorer, search } from '../../server/src/model/ranking/search';
+import { forSome, createPostingsScorer } from '../../server/src/model/ranking/features';
+import { type Scorer, searchPerfumes } from '../../server/src/model/ranking/search';
 
 /** A standard method: the twelve perfumes closest to some given ones, but for those left out. */
 export type Peer = (givenIds: string[], leftOut: Iterable<number>) => string[];
@@ -30,7 +30,7 @@ const buildRow = (catalogue: Catalogue, ids: string[], value = 1): Row =>
 function createPeer(catalogue: Catalogue, createScorer: (given: Row) => Scorer): Peer {
   return (givenIds, excluded) => {
     const scorer = createScorer(buildRow(catalogue, givenIds));
-    return search(catalogue, [[1, scorer]], excluded, RECOMMENDATION_COUNT).map(
+    return searchPerfumes(catalogue, [[1, scorer]], excluded, RECOMMENDATION_COUNT).map(
       perfume => catalogue.ids[perfume],
     );
   };
@@ -49,7 +49,7 @@ export function createTfIdfPeer(catalogue: Catalogue, perfumes: CataloguePerfume
   );
   const byPerfume = mapRows(transpose(idfWeights), unitRow);
   const byTerm = transpose(byPerfume);
-  return createPeer(catalogue, given => matching(byTerm, sumRows(byPerfume, given)));
+  return createPeer(catalogue, given => createPostingsScorer(byTerm, sumRows(byPerfume, given)));
 }
 
 /**

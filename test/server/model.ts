@@ -2,9 +2,9 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { readPerfumes } from '../../dev/evaluation/files';
 import { NOTES } from '../../server/src/catalogue/notes/resolve-note';
-import { nearestPerfumes } from '../../server/src/model/nearest';
+import { findNearestPerfumes } from '../../server/src/model/nearest';
 import { pickPerfumes } from '../../server/src/model/pick';
-import { tasteOf } from '../../server/src/model/taste';
+import { buildTaste } from '../../server/src/model/taste';
 import { trainModel } from '../../server/src/model/train';
 
 const SIGNALS = 'owned wishlist tried viewed dismissed rated1 rated2 rated3 rated4 rated5'.split(
@@ -25,18 +25,30 @@ export function member(scores, history = {}) {
   return { axisScores: { a, b, c, d }, history };
 }
 
-export const nearestFor = (model, someone) => nearestPerfumes(model, tasteOf(model, someone));
+export const nearestFor = (model, someone) =>
+  findNearestPerfumes(model, buildTaste(model, someone));
 
 export const picksFor = (model, someone) =>
-  pickPerfumes(model, tasteOf(model, someone), nearestFor(model, someone));
+  pickPerfumes(model, buildTaste(model, someone), nearestFor(model, someone));
 
 export const idsFor = (model, someone) => picksFor(model, someone).map(pick => pick.perfumeId);
 
-export function anyMember(perfumes) {
+/** A member has one review per perfume, so only an id's first rating is kept. */
+function removeDuplicateRatings(history) {
+  const ratingSignals = Object.keys(history).filter(signal => signal.startsWith('rated'));
+  const findFirstSignal = id => ratingSignals.find(signal => history[signal].includes(id));
+  const ratings = ratingSignals.map(signal => [
+    signal,
+    history[signal].filter(id => findFirstSignal(id) === signal),
+  ]);
+  return { ...history, ...Object.fromEntries(ratings) };
+}
+
+export function createMemberArbitrary(perfumes) {
   const score = fc.integer({ min: 0, max: 4 });
   const ids = fc.array(fc.constantFrom(...perfumes.map(({ id }) => id)), { maxLength: 6 });
   return fc.record({
     axisScores: fc.record({ a: score, b: score, c: score, d: score }),
-    history: fc.dictionary(fc.constantFrom(...SIGNALS), ids),
+    history: fc.dictionary(fc.constantFrom(...SIGNALS), ids).map(removeDuplicateRatings),
   });
 }

@@ -23,6 +23,8 @@ export type Evidence =
   | { kind: 'family'; noteIds: string[]; family: NoteFamily }
   // The favourite has these notes too. Only the pick has the added one.
   | { kind: 'sharedNotes'; noteIds: string[]; favourite: Favourite; addedNoteId: string | null }
+  // The favourite's scent embedding is close to the pick's. The favourite may have no notes.
+  | { kind: 'similarScent'; noteIds: string[]; favourite: Favourite }
   // The favourite is of the pick's brand.
   | { kind: 'sameBrand'; noteIds: string[]; favourite: Favourite }
   // Several members who like the favourite like the pick too.

@@ -5,7 +5,7 @@ import type { Row, Sparse } from './math/sparse';
 import type { Weights } from './ranking/weights';
 
 /** Raise this when `Model` changes shape or meaning, so that a stored one is trained again. */
-export const MODEL_FORMAT = 1;
+export const MODEL_FORMAT = 2;
 
 /** Weighted terms of each perfume, as unit vectors, and the same by term. */
 export interface TermIndex {
@@ -56,8 +56,10 @@ export interface Catalogue {
 
 /** What is learned from members. It holds only sums over several of them. */
 export interface Community {
-  /** Grows with the members who like a perfume, and falls with those who dismiss it. */
+  /** `log1p` of the number of members who like a perfume. */
   likes: Float32Array;
+  /** A perfume's smoothed mean opinion, relative to a typical one. */
+  approval: Float32Array;
   /** From little known among members to widely known. */
   reach: Scale;
   triedTogether: Sparse;
@@ -72,4 +74,6 @@ export interface Community {
 /** Plain data that survives `v8.serialize`. */
 export interface Model extends Catalogue, Community {
   weights: Weights;
+  /** The part of each perfume's score that does not depend on the member. */
+  priorScores: Float32Array;
 }

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import {
-  anyMember,
+  createMemberArbitrary,
   member,
   nearestFor,
   readStarterPerfumes,
   train,
 } from '../../../test/server/model';
 import { sharedNotes } from './nearest';
-import { tasteOf } from './taste';
+import { buildTaste } from './taste';
 
 let perfumes, model;
 beforeAll(async () => {
@@ -19,7 +19,7 @@ const ledBy = accord => perfumes.filter(({ accords }) => accords[0] === accord).
 
 test('there are always 50, and none is owned, dismissed or reviewed', () => {
   fc.assert(
-    fc.property(anyMember(perfumes), someone => {
+    fc.property(createMemberArbitrary(perfumes), someone => {
       const excluded = Object.entries(someone.history).flatMap(([signal, ids]) =>
         /owned|dismissed|rated/.test(signal) ? ids : [],
       );
@@ -76,7 +76,7 @@ test('a discontinued perfume ranks lower, and a side product or one without note
 });
 
 test('the shared notes are those of the perfume that weigh most in the taste', () => {
-  const notesFor = someone => sharedNotes(model, tasteOf(model, someone), 'Guerlain: Shalimar');
+  const notesFor = someone => sharedNotes(model, buildTaste(model, someone), 'Guerlain: Shalimar');
   const irises = perfumes.filter(({ noteIds }) => noteIds.includes('iris')).map(({ id }) => id);
   expect(notesFor(member('0000')).sort()).toEqual(['bergamot', 'lemon']);
   expect(notesFor(member('4444'))).toContain('vanilla');

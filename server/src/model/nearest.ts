@@ -1,24 +1,38 @@
 import { rankBy } from './math/numbers';
+import { addTo, type Row } from './math/sparse';
 import type { Model } from './model';
-import { search } from './ranking/search';
-import { sidesOf } from './ranking/sides';
+import { createPlan, extendPlan, MAX_RESULTS_PER_BRAND, runPlan } from './ranking/search';
+import { buildTasteQueries } from './ranking/taste-queries';
 import { type Taste, weighNotes } from './taste';
 
 const CANDIDATE_COUNT = 50;
 
+function limitPerBrand({ brands }: Model, perfumes: number[]): number[] {
+  const brandCounts: Row = new Map();
+  return perfumes.filter(perfume => {
+    const brandCount = brandCounts.get(brands[perfume]) ?? 0;
+    addTo(brandCounts, brands[perfume], 1);
+    return brandCount < MAX_RESULTS_PER_BRAND;
+  });
+}
+
 /**
- * The ids of the 50 perfumes nearest to a taste after its exclusions, nearest first. Its sides
- * take turns, each as often as its share allows, so that opposite likes both show.
+ * The ids of the 50 perfumes nearest to `taste` after its exclusions, nearest first. The results
+ * of its subqueries are interleaved in proportion to their shares, so opposite interests both show.
  */
-export function nearestPerfumes(model: Model, taste: Taste): string[] {
-  const found = sidesOf(model, taste).flatMap(({ query, share }) =>
-    search(model, query, taste.excluded, CANDIDATE_COUNT).map((perfume, rank) => ({
-      id: model.ids[perfume],
-      nearness: share / (rank + 0.5),
+export function findNearestPerfumes(model: Model, taste: Taste): string[] {
+  const { commonQuery, subqueries } = buildTasteQueries(model, taste);
+  const commonPlan = createPlan(model, commonQuery, taste.excluded);
+  const results = subqueries.flatMap(({ query, share }) =>
+    runPlan(model, extendPlan(commonPlan, query), CANDIDATE_COUNT).map((perfume, rank) => ({
+      perfume,
+      priority: share / (rank + 0.5),
     })),
   );
-  const ids = rankBy(found, ({ nearness }) => nearness).map(({ id }) => id);
-  return [...new Set(ids)].slice(0, CANDIDATE_COUNT);
+  const perfumes = rankBy(results, ({ priority }) => priority).map(({ perfume }) => perfume);
+  return limitPerBrand(model, [...new Set(perfumes)])
+    .slice(0, CANDIDATE_COUNT)
+    .map(perfume => model.ids[perfume]);
 }
 
 /** The one or two notes of a perfume that weigh most in a taste. */

@@ -2,11 +2,12 @@ import type { Member, Signal } from './inputs';
 import { addTo, mapRow, type Row } from './math/sparse';
 import type { Catalogue } from './model';
 
+const VIEWED = 0.1;
 const DISMISSED = -0.5;
 
 /** What each signal says of a perfume. Where it has several, the last in this list decides. */
 const OPINIONS: [Signal, number][] = [
-  ['viewed', 0.1],
+  ['viewed', VIEWED],
   ['tried', 0.4],
   ['wishlist', 0.8],
   ['owned', 1],
@@ -39,8 +40,9 @@ export const favourable = (opinions: Row) => mapRow(opinions, opinion => Math.ma
 export const tried = (opinions: Row) =>
   mapRow(opinions, opinion => (opinion === DISMISSED ? 0 : Math.sqrt(Math.abs(opinion))));
 
-export const dismissed = (opinions: Row) =>
-  mapRow(opinions, opinion => Number(opinion === DISMISSED));
+/** Training stores opinions as 32-bit floats, hence `Math.fround`. */
+export const omitViews = (opinions: Row) =>
+  mapRow(opinions, opinion => (opinion === Math.fround(VIEWED) ? 0 : opinion));
 
 export const liked = (opinions: Row) =>
   mapRow(opinions, opinion => (opinion >= LIKED_FROM ? opinion : 0));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { checkExtremes } from '../../../dev/evaluation/extremes';
 import {
-  anyMember,
+  createMemberArbitrary,
   idsFor,
   member,
   nearestFor,
@@ -12,7 +12,7 @@ import {
 import { groupBy } from '../catalogue/group-by';
 import { vectorOf } from './math/embedding';
 import { pickPerfumes } from './pick';
-import { tasteOf } from './taste';
+import { buildTaste } from './taste';
 
 let perfumes, model;
 beforeAll(async () => {
@@ -36,14 +36,14 @@ const others = count =>
 function pickInOrder(catalogue, history = {}) {
   const small = train(catalogue);
   const candidates = catalogue.map(({ id }) => id).filter(id => !history.owned?.includes(id));
-  return pickPerfumes(small, tasteOf(small, member('2222', history)), candidates).map(
+  return pickPerfumes(small, buildTaste(small, member('2222', history)), candidates).map(
     pick => pick.perfumeId,
   );
 }
 
 test('a set has twelve, at most three of a brand, and nothing from the member’s shelves', () => {
   fc.assert(
-    fc.property(anyMember(perfumes), someone => {
+    fc.property(createMemberArbitrary(perfumes), someone => {
       const set = setFor(someone);
       const { owned = [], wishlist = [], tried = [] } = someone.history;
       expect(new Set(set).size).toBe(12);
@@ -52,6 +52,13 @@ test('a set has twelve, at most three of a brand, and nothing from the member’
     }),
     { seed: 1, numRuns: 50 },
   );
+});
+
+test('a set has at most three of a brand that has all of the 50 highest scores', () => {
+  const largeBrand = named(...Array.from({ length: 70 }, (_, index) => `Large: Scent${index}`));
+  const owned = largeBrand.slice(0, 10).map(({ id }) => id);
+  const ids = idsFor(train([...largeBrand, ...others(12)]), member('2222', { owned }));
+  expect(ids.filter(id => id.startsWith('Large'))).toHaveLength(3);
 });
 
 test('a set has one perfume of a line, unless it needs more to reach twelve', () => {
@@ -73,7 +80,7 @@ test('no gender fills over half of a set, unless the shelf speaks for it', () =>
     setFor(someone).filter(({ genderLean }) => genderLean === lean).length;
   fc.assert(
     fc.property(
-      anyMember(perfumes),
+      createMemberArbitrary(perfumes),
       fc.constantFrom('feminine', 'masculine'),
       ({ axisScores }, lean) => {
         expect(countOf(lean, { axisScores, history: {} })).toBeLessThanOrEqual(6);
@@ -120,10 +127,17 @@ test('each axis moves the set its own way, and the extreme answers get sets of t
   expect(distinct).toBeGreaterThanOrEqual(150);
 });
 
+test('the starter catalogue has recommendable perfumes for all 16 codes', () => {
+  const codes = Array.from({ length: model.recommendableCount }, (_, perfume) =>
+    Array.from(vectorOf(model.axes, perfume), value => value > 0).join(),
+  );
+  expect(new Set(codes).size).toBe(16);
+});
+
 test('kept picks stay as they are, and the set is filled up with new ones', () => {
   const [gone, ...kept] = picksFor(model, member('4400'));
   const someone = member('4400', { dismissed: [gone.perfumeId] });
-  const picks = pickPerfumes(model, tasteOf(model, someone), nearestFor(model, someone), kept);
+  const picks = pickPerfumes(model, buildTaste(model, someone), nearestFor(model, someone), kept);
   expect(picks.slice(0, 11)).toEqual(kept);
   expect(new Set([gone, ...picks].map(pick => pick.perfumeId)).size).toBe(13);
 });

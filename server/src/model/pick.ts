@@ -1,5 +1,5 @@
 import { RECOMMENDATION_COUNT } from '../../../shared/limits';
-import { groundsFor } from './curation/grounds';
+import { listReasonCandidates } from './curation/reason-candidates';
 import { memberRules } from './curation/member-rules';
 import { chooseEvidence } from './curation/reasons';
 import { fillSet } from './curation/rules';
@@ -25,7 +25,7 @@ export function pickPerfumes(
   const picks = [...kept];
   for (const perfume of set.slice(staying.length)) {
     const given = picks.map(({ evidence }) => evidence);
-    const evidence = chooseEvidence(groundsFor(model, taste, perfume, given), given);
+    const evidence = chooseEvidence(listReasonCandidates(model, taste, perfume, given), given);
     picks.push({ perfumeId: model.ids[perfume], evidence });
   }
   return picks.slice(0, RECOMMENDATION_COUNT);

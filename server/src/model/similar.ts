@@ -1,23 +1,26 @@
 import { fillSet, varietyRules } from './curation/rules';
 import type { Model } from './model';
-import { habit, sharedTerms } from './ranking/features';
-import { smellFeatures } from './ranking/member-features';
-import { perPerfume, type Query, search } from './ranking/search';
+import {
+  createCosineFeature,
+  createLiftFeature,
+  createPerfumeScorer,
+  sharedTerms,
+} from './ranking/features';
+import { type Query, searchPerfumes } from './ranking/search';
 
 const SIMILAR_COUNT = 12;
 const CANDIDATE_COUNT = 40;
 
 /** The weights are tuned on people's "this reminds me of" votes. */
-function likenessTo(model: Model, perfume: number): Query {
-  const itself = new Map([[perfume, 1]]);
-  const { scent, notes } = smellFeatures(model, itself);
+function buildSimilarityQuery(model: Model, perfume: number): Query {
+  const target = new Map([[perfume, 1]]);
   return [
-    [8, scent],
-    [6, notes],
-    [3, sharedTerms(model.nameWords, itself)],
-    [2.8, perPerfume(model.fame)],
-    [0.7, habit(model.eras, itself)],
-    [0.5, habit(model.genders, itself)],
+    [8, createCosineFeature(model.scents, target)],
+    [6, sharedTerms(model.notes, target)],
+    [3, sharedTerms(model.nameWords, target)],
+    [2.8, createPerfumeScorer(model.fame)],
+    [1.2, createLiftFeature(model.eras, target)],
+    [0.8, createLiftFeature(model.genders, target)],
   ];
 }
 
@@ -31,9 +34,9 @@ export function similarPerfumes(
   if (perfume === undefined) {
     return [];
   }
-  const nearest = search(
+  const nearest = searchPerfumes(
     model,
-    likenessTo(model, perfume),
+    buildSimilarityQuery(model, perfume),
     [perfume, ...excluded],
     CANDIDATE_COUNT,
   );

@@ -1,5 +1,5 @@
-import { SHELVES } from '../../../shared/enums';
-import type { AxisScores } from '../../../shared/taste';
+import { type NoteFamily, SHELVES } from '../../../shared/enums';
+import { type AxisScores, topFamiliesOf } from '../../../shared/taste';
 import type { Member, Signal } from './inputs';
 import { dot } from './math/embedding';
 import { type Row, rowOf } from './math/sparse';
@@ -11,6 +11,7 @@ import { termProfile } from './ranking/features';
 /** A member in the model's terms, where a perfume is its position. */
 export interface Taste {
   axisScores: AxisScores | null;
+  topFamilies: NoteFamily[];
   opinions: Row;
   /** The notes that the opinions speak most for and against. */
   noteProfile: Row;
@@ -22,23 +23,24 @@ export interface Taste {
   excluded: Set<number>;
 }
 
-export function tasteOf(model: Model, { axisScores, history }: Member): Taste {
-  const having = (...signals: Signal[]) =>
+export function buildTaste(model: Model, { axisScores, history }: Member): Taste {
+  const collectPerfumes = (...signals: Signal[]) =>
     new Set(signals.flatMap(signal => positionsOf(model, history[signal])));
-  const praised = having('owned', 'rated4', 'rated5');
-  const faulted = having('dismissed', 'rated1', 'rated2', 'rated3');
-  // Views teach what goes together, but are no part of one's own taste.
+  const positives = collectPerfumes('owned', 'rated4', 'rated5');
+  const nonPositives = collectPerfumes('dismissed', 'rated1', 'rated2', 'rated3');
+  // Views are a training signal only.
   const opinions = opinionsOf(model, { ...history, viewed: [] });
   return {
     axisScores,
+    topFamilies: axisScores ? topFamiliesOf(axisScores) : [],
     opinions,
     noteProfile: termProfile(model.notes, opinions),
-    owned: having('owned'),
-    shelved: having(...SHELVES),
-    favourites: [...praised]
-      .filter(perfume => !faulted.has(perfume))
+    owned: collectPerfumes('owned'),
+    shelved: collectPerfumes(...SHELVES),
+    favourites: [...positives]
+      .filter(perfume => !nonPositives.has(perfume))
       .sort((one, other) => one - other),
-    excluded: new Set([...praised, ...faulted]),
+    excluded: new Set([...positives, ...nonPositives]),
   };
 }
 

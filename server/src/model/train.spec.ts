@@ -1,7 +1,7 @@
 import { deserialize, serialize } from 'node:v8';
 import fc from 'fast-check';
 import {
-  anyMember,
+  createMemberArbitrary,
   idsFor,
   member,
   nearestFor,
@@ -18,7 +18,7 @@ let perfumes, untaught, crowd;
 beforeAll(async () => {
   perfumes = await readStarterPerfumes();
   untaught = train(perfumes);
-  crowd = fc.sample(anyMember(perfumes), { seed: 1, numRuns: 100 });
+  crowd = fc.sample(createMemberArbitrary(perfumes), { seed: 1, numRuns: 100 });
 });
 
 const times = (count, someone) => Array(count).fill(someone);
@@ -77,10 +77,29 @@ describe('from members', () => {
     },
   );
 
-  test('a perfume that many dismiss sinks', () => {
-    const near = nearestFor(untaught, owner)[5];
-    const model = train(perfumes, times(30, member('0000', { dismissed: [near] })));
-    expect(placeOf(near, model, owner)).toBeGreaterThan(5);
+  test.each(['dismissed', 'rated1'])(
+    'a perfume ranks lower when many members have it %s',
+    signal => {
+      const perfumeId = nearestFor(untaught, owner)[5];
+      const model = train(perfumes, times(30, member('0000', { [signal]: [perfumeId] })));
+      expect(placeOf(perfumeId, model, owner)).toBeGreaterThan(5);
+    },
+  );
+
+  test('views do not lower a perfume’s approval', () => {
+    const model = train(perfumes, times(30, member('0000', { viewed: [SHALIMAR] })));
+    expect(model.approval[model.positions.get(SHALIMAR)]).toBe(0);
+  });
+
+  test('a brand ranks higher for owners of a brand that it co-occurs with', () => {
+    const listBrandIds = name => perfumes.filter(({ brand }) => brand === name).map(({ id }) => id);
+    const perfumeId = nearestFor(untaught, owner).findLast(id => id.startsWith('Tom Ford'));
+    const owned = [
+      listBrandIds('Guerlain').find(id => id !== SHALIMAR),
+      listBrandIds('Tom Ford').find(id => id !== perfumeId),
+    ];
+    const model = train(perfumes, times(10, { axisScores: null, history: { owned } }));
+    expect(placeOf(perfumeId, model, owner)).toBeLessThan(placeOf(perfumeId, untaught, owner));
   });
 
   test('a perfume rises most for those with the code of its fans', () => {
@@ -98,7 +117,7 @@ describe('from members', () => {
 
   test('one member alone teaches nothing', () => {
     fc.assert(
-      fc.property(anyMember(perfumes), loner => {
+      fc.property(createMemberArbitrary(perfumes), loner => {
         const model = train(perfumes, [loner]);
         for (const someone of [owner, loner]) {
           expect(picksFor(model, someone)).toEqual(picksFor(untaught, someone));

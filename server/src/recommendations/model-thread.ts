@@ -5,10 +5,10 @@ import { RECOMMENDATION_COUNT } from '../../../shared/limits';
 import type { PickedPerfume } from '../model/evidence';
 import type { Member } from '../model/inputs';
 import type { Model } from '../model/model';
-import { nearestPerfumes, sharedNotes } from '../model/nearest';
+import { findNearestPerfumes, sharedNotes } from '../model/nearest';
 import { pickPerfumes } from '../model/pick';
 import { similarPerfumes } from '../model/similar';
-import { tasteOf } from '../model/taste';
+import { buildTaste } from '../model/taste';
 import { readServingModel } from '../training/model-store';
 
 // The entry of the thread that holds the model. `ServingModel.ask` calls these exports.
@@ -43,8 +43,8 @@ export async function warmUp(): Promise<void> {
 
 export async function nearest(member: Member) {
   const model = await load();
-  const taste = tasteOf(model, member);
-  const candidateIds = nearestPerfumes(model, taste);
+  const taste = buildTaste(model, member);
+  const candidateIds = findNearestPerfumes(model, taste);
   const closest = candidateIds
     .slice(0, RECOMMENDATION_COUNT)
     .map(perfumeId => ({ perfumeId, noteIds: sharedNotes(model, taste, perfumeId) }));
@@ -53,7 +53,7 @@ export async function nearest(member: Member) {
 
 export async function pick({ member, candidateIds, kept }: PickRequest) {
   const model = await load();
-  return pickPerfumes(model, tasteOf(model, member), candidateIds, kept);
+  return pickPerfumes(model, buildTaste(model, member), candidateIds, kept);
 }
 
 export async function similar(perfumeId: string) {

@@ -1,13 +1,19 @@
 import fc from 'fast-check';
 import { scentCodeOf, topFamiliesOf } from '../../../../shared/taste';
-import { anyMember, picksFor, readStarterPerfumes, train } from '../../../../test/server/model';
+import {
+  createMemberArbitrary,
+  member,
+  picksFor,
+  readStarterPerfumes,
+  train,
+} from '../../../../test/server/model';
 import { POLES } from '../evidence';
 import { vectorOf } from '../math/embedding';
 
 let perfumes, crowd, model;
 beforeAll(async () => {
   perfumes = await readStarterPerfumes();
-  crowd = fc.sample(anyMember(perfumes), { seed: 2, numRuns: 300 });
+  crowd = fc.sample(createMemberArbitrary(perfumes), { seed: 2, numRuns: 300 });
   model = train(perfumes, crowd);
 });
 
@@ -27,6 +33,7 @@ const CLAIMS = {
   family({ family, noteIds }, perfume, { axisScores }) {
     expect(topFamiliesOf(axisScores)).toContain(family);
     expect(perfume.families[0]).toBe(family);
+    expect(noteIds).not.toContain(family);
     noteIds.forEach(id => expect(model.noteFamilies.get(id)).toBe(family));
   },
   sharedNotes({ favourite, noteIds, addedNoteId }, perfume) {
@@ -34,6 +41,10 @@ const CLAIMS = {
     expect(itsNotes).toEqual(expect.arrayContaining(noteIds));
     expect(itsNotes).not.toContain(addedNoteId);
     expect([null, ...perfume.noteIds]).toContain(addedNoteId);
+  },
+  similarScent({ favourite }, perfume) {
+    const favouriteAccords = find(favourite.perfumeId).accords;
+    expect(perfume.accords.filter(accord => favouriteAccords.includes(accord))).not.toEqual([]);
   },
   sameBrand({ favourite }, perfume) {
     expect(find(favourite.perfumeId).brand).toBe(perfume.brand);
@@ -53,7 +64,7 @@ const CLAIMS = {
 test('every claim of every reason is true of the data', () => {
   const kindsSeen = new Set();
   fc.assert(
-    fc.property(anyMember(perfumes), someone => {
+    fc.property(createMemberArbitrary(perfumes), someone => {
       for (const { perfumeId, evidence } of picksFor(model, someone)) {
         const { kind, noteIds, favourite } = evidence;
         kindsSeen.add(kind);
@@ -74,10 +85,30 @@ test('every claim of every reason is true of the data', () => {
 
 test('no set gives the same reason twice', () => {
   fc.assert(
-    fc.property(anyMember(perfumes), someone => {
+    fc.property(createMemberArbitrary(perfumes), someone => {
       const reasons = picksFor(model, someone).map(({ evidence }) => JSON.stringify(evidence));
       expect(new Set(reasons).size).toBe(12);
     }),
     { seed: 1, numRuns: 100 },
   );
+});
+
+test('a reason can cite an owned perfume that has accords but no notes', () => {
+  const favourite = {
+    ...find('Tom Ford: Tuscan Leather'),
+    id: 'no notes',
+    brand: 'Other',
+    noteIds: [],
+  };
+  const picks = picksFor(
+    train([...perfumes, favourite]),
+    member('2222', { owned: [favourite.id] }),
+  );
+  expect(picks.map(({ evidence }) => evidence.favourite?.perfumeId)).toContain(favourite.id);
+});
+
+test('a warm perfume is never described as clean', () => {
+  const poles = picksFor(model, member('4404')).map(({ evidence }) => evidence.pole);
+  expect(poles).toContain('warm');
+  expect(poles).not.toContain('clean');
 });

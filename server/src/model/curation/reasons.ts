@@ -1,6 +1,6 @@
 import type { Evidence } from '../evidence';
 import { rankBy, sum } from '../math/numbers';
-import type { Ground } from './grounds';
+import type { ReasonCandidate } from './reason-candidates';
 
 /** What a reason loses for each earlier one in the set, by how much of it it repeats. */
 const ECHO = { kind: 0.03, subject: 0.2, sentence: 10 };
@@ -23,10 +23,10 @@ function echo(one: Evidence, other: Evidence): number {
   return one.noteIds.join() === other.noteIds.join() ? ECHO.sentence : ECHO.subject;
 }
 
-/** The most telling of a perfume's grounds that does not sound like the reasons already given. */
-export function chooseEvidence(grounds: Ground[], given: Evidence[]): Evidence {
+/** The strongest of `candidates`, after a penalty for repeating the reasons in `given`. */
+export function chooseEvidence(candidates: ReasonCandidate[], given: Evidence[]): Evidence {
   const [best] = rankBy(
-    grounds,
+    candidates,
     ({ evidence, strength }) =>
       strength +
       PER_NOTE_NAMED * evidence.noteIds.length -

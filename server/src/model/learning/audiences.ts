@@ -15,9 +15,9 @@ import { QUORUM } from './voices';
 
 const SIZE = 16;
 const BRAND_SAY = 0.4;
-const BRAND_PULL = 0.7;
+const BRAND_BLEND_WEIGHT = 0.4;
 const BREADTH_DISCOUNT = 0.4;
-const DOUBT = 3;
+const MEMBER_COUNT_SMOOTHING = 10;
 
 /** Embeds perfumes and brands by who chooses them. A seldom chosen perfume leans on its brand. */
 export function learnAudiences(
@@ -31,7 +31,9 @@ export function learnAudiences(
       const breadth = rowSize(perfumesTried, member);
       const isTelling = members.size >= QUORUM && breadth > 1;
       return isTelling
-        ? (say * value) / (breadth + 1) ** BREADTH_DISCOUNT / Math.sqrt(members.size + DOUBT)
+        ? (say * value) /
+            (breadth + 1) ** BREADTH_DISCOUNT /
+            Math.sqrt(members.size + MEMBER_COUNT_SMOOTHING)
         : 0;
     });
   const perfumesThenBrands = buildSparse(
@@ -47,7 +49,9 @@ export function learnAudiences(
   const audiences = emptyEmbedding(brands.length, SIZE);
   brands.forEach((brand, perfume) => {
     const ofBrand = vectorOf(factors, brands.length + brand);
-    vectorOf(audiences, perfume).set(blend(vectorOf(factors, perfume), ofBrand, BRAND_PULL));
+    vectorOf(audiences, perfume).set(
+      blend(vectorOf(factors, perfume), ofBrand, BRAND_BLEND_WEIGHT),
+    );
   });
   return audiences;
 }

@@ -1,4 +1,5 @@
 import { NOTE_FAMILIES } from '../../../../shared/enums';
+import { foldWords } from '../../catalogue/fold';
 import { resolveNote } from '../../catalogue/notes/resolve-note';
 import { isSideProduct } from '../../catalogue/product-form';
 import type { CataloguePerfume, TrainingInput } from '../inputs';
@@ -12,8 +13,8 @@ import { equalTerms, indexTerms, type Terms } from './terms';
 
 /** About as many perfumes as good shops stock between them. */
 const WELL_KNOWN = 3000;
-/** Beside 1 for an ordinary note. */
-const STRENGTH = { leadingNote: 1.4, brand: 0.5, nameWord: 0.4 };
+/** Term weights, relative to 1 for an ordinary note. */
+const STRENGTH = { noteInName: 2, leadingNote: 1.4, brand: 0.5, nameWord: 0.4 };
 /** Fame counts mostly at the top: ten votes or a hundred make little difference. */
 const FAME_CURVE = 3;
 
@@ -35,19 +36,29 @@ function bestKnownFirst(perfumes: CataloguePerfume[]): CataloguePerfume[] {
     .map(({ perfume }) => perfume);
 }
 
-/** Each tier lists its main notes first. */
-function notesOf({ noteIds, topNotes, heartNotes, baseNotes }: CataloguePerfume): Terms {
-  const leading = [topNotes, heartNotes, baseNotes].map(
-    ([first]) => first && resolveNote(first)?.id,
-  );
-  return new Map(
-    noteIds.map(noteId => [noteId, leading.includes(noteId) ? STRENGTH.leadingNote : 1]),
-  );
+/** A note counts more if it is in the perfume's name, or is the first of its tier. */
+function buildNoteTerms({
+  name,
+  noteIds,
+  topNotes,
+  heartNotes,
+  baseNotes,
+}: CataloguePerfume): Terms {
+  const resolveNoteId = (spelling?: string) => spelling && resolveNote(spelling)?.id;
+  const idsInName = foldWords(name).map(resolveNoteId);
+  const leadingIds = [topNotes[0], heartNotes[0], baseNotes[0]].map(resolveNoteId);
+  const getStrength = (noteId: string) => {
+    if (idsInName.includes(noteId)) {
+      return STRENGTH.noteInName;
+    }
+    return leadingIds.includes(noteId) ? STRENGTH.leadingNote : 1;
+  };
+  return new Map(noteIds.map(noteId => [noteId, getStrength(noteId)]));
 }
 
 /** What the facts that a source leaves out are predicted from. */
 function traitsOf(perfume: CataloguePerfume): Terms {
-  const traits = notesOf(perfume).set(`brand ${perfume.brand}`, STRENGTH.brand);
+  const traits = buildNoteTerms(perfume).set(`brand ${perfume.brand}`, STRENGTH.brand);
   nameWordsOf(perfume).forEach(word => traits.set(`word ${word}`, STRENGTH.nameWord));
   return traits;
 }
@@ -80,7 +91,7 @@ export function learnCatalogue(input: Omit<TrainingInput, 'members'>): Catalogue
     brandSizes,
     lines: learnLines(perfumes),
     products: learnProducts(perfumes),
-    notes: indexTerms(perfumes, notesOf),
+    notes: indexTerms(perfumes, buildNoteTerms),
     noteFamilies: new Map(input.notes.map(({ id, family }) => [id, family])),
     nameWords: indexTerms(perfumes, perfume => equalTerms(nameWordsOf(perfume))),
     scents: learnScents(perfumes, traits),

@@ -12,7 +12,7 @@ import {
   strongest,
 } from '../math/sparse';
 import type { Catalogue, Community } from '../model';
-import { brandOpinions, dismissed, liked, tried } from '../opinions';
+import { brandOpinions, liked, omitViews, tried } from '../opinions';
 import { learnAudiences } from './audiences';
 import { learnLinks } from './links';
 import { scaleOf } from './scales';
@@ -20,7 +20,8 @@ import { QUORUM, type Voices } from './voices';
 
 const FAVOURITES_PER_CODE = 1000;
 const DOUBT = 5;
-const DISMISSAL_SAY = 0.5;
+/** A mean opinion is smoothed with `count` pseudo-observations of `mean`. */
+const OPINION_PRIOR = { mean: 0.7, count: 5 };
 
 /** How many members chose each perfume, for those that reach the quorum. */
 function countMembers(byMember: Sparse): Row {
@@ -50,6 +51,19 @@ function learnLikedByCode(
   return likedByCode;
 }
 
+function learnApproval(opinions: Sparse): Float32Array {
+  const memberCounts = countMembers(opinions);
+  const approval = new Float32Array(opinions.width);
+  opinions.columns.forEach((perfume, index) => {
+    const memberCount = memberCounts.get(perfume);
+    if (memberCount) {
+      const deviation = opinions.values[index] - OPINION_PRIOR.mean;
+      approval[perfume] += deviation / (memberCount + OPINION_PRIOR.count);
+    }
+  });
+  return approval;
+}
+
 export function learnCommunity(catalogue: Catalogue, voices: Voices): Community {
   const { ids, brandSizes } = catalogue;
   const perfumesLiked = mapRows(voices.opinions, liked);
@@ -59,21 +73,17 @@ export function learnCommunity(catalogue: Catalogue, voices: Voices): Community 
     perfumes => mapRow(brandOpinions(catalogue, perfumes), total => Math.min(total, 1)),
     brandSizes.length,
   );
-  const fans = countMembers(perfumesLiked);
-  const triers = countMembers(perfumesTried);
-  const dismissers = countMembers(mapRows(voices.opinions, dismissed));
-  const logOf = (counts: Row, perfume: number) => Math.log1p(counts.get(perfume) ?? 0);
+  const likeCounts = countMembers(perfumesLiked);
+  const triedCounts = countMembers(perfumesTried);
 
   return {
-    likes: Float32Array.from(
-      ids.keys(),
-      perfume => logOf(fans, perfume) - DISMISSAL_SAY * logOf(dismissers, perfume),
-    ),
-    reach: scaleOf(percentiles(ids.map((_, perfume) => logOf(triers, perfume)))),
+    likes: Float32Array.from(ids.keys(), perfume => Math.log1p(likeCounts.get(perfume) ?? 0)),
+    approval: learnApproval(mapRows(voices.opinions, omitViews)),
+    reach: scaleOf(percentiles(ids.map((_, perfume) => triedCounts.get(perfume) ?? 0))),
     triedTogether: learnLinks(perfumesTried),
     likedTogether: learnLinks(perfumesLiked, QUORUM),
     brandsTogether: learnLinks(brandsTried),
     audiences: learnAudiences(catalogue, perfumesTried, brandsTried),
-    likedByCode: learnLikedByCode(voices, perfumesLiked, fans),
+    likedByCode: learnLikedByCode(voices, perfumesLiked, likeCounts),
   };
 }

@@ -3,9 +3,9 @@ import { buildSparse, type Row, rowOf, rowSize, type Sparse, transpose } from '.
 import { QUORUM } from './voices';
 
 /** Bounds the model's size: the more items there are to link, the fewer links each keeps. */
-const LINKS = { inAll: 1_500_000, leastPerItem: 20, mostPerItem: 200 };
-/** Exponents by which a link is discounted for a member who chooses much, and for common items. */
-const DISCOUNT = { member: 0.7, from: 0.7, to: 0.3 };
+const LINK_COUNT = { total: 1_000_000, minPerItem: 15, maxPerItem: 200 };
+/** A link is divided by the member's item count and by both items' totals, raised to these. */
+const DISCOUNT_EXPONENTS = { member: 0.7, from: 0.4, to: 0.3 };
 
 /** Which items the same members choose, from a row of choices for each member. */
 export function learnLinks(byMember: Sparse, leastBackers = 1): Sparse {
@@ -14,10 +14,10 @@ export function learnLinks(byMember: Sparse, leastBackers = 1): Sparse {
   const totals = range(width).map(item =>
     rowSize(byItem, item) >= QUORUM ? sum(rowOf(byItem, item).values()) : 0,
   );
-  const discounts = totals.map(total => total && total ** -DISCOUNT.to);
+  const discounts = totals.map(total => total && total ** -DISCOUNT_EXPONENTS.to);
   const votes = values.map((value, at) => value * discounts[columns[at]]);
-  const affordable = Math.floor(LINKS.inAll / totals.filter(Boolean).length);
-  const linksPerItem = Math.min(Math.max(affordable, LINKS.leastPerItem), LINKS.mostPerItem);
+  const affordable = Math.floor(LINK_COUNT.total / totals.filter(Boolean).length);
+  const linksPerItem = Math.min(Math.max(affordable, LINK_COUNT.minPerItem), LINK_COUNT.maxPerItem);
 
   // Shared by all items, and left clean by each: this is the hottest loop of training.
   const strengths = new Float32Array(width);
@@ -27,7 +27,7 @@ export function learnLinks(byMember: Sparse, leastBackers = 1): Sparse {
   function tally(item: number): Int32Array {
     let metCount = 0;
     for (const [member, value] of rowOf(byItem, item)) {
-      const say = value / (rowSize(byMember, member) + 1) ** DISCOUNT.member;
+      const say = value / (rowSize(byMember, member) + 1) ** DISCOUNT_EXPONENTS.member;
       for (let at = starts[member], end = starts[member + 1]; at < end; at++) {
         const other = columns[at];
         strengths[other] += say * votes[at];
@@ -48,7 +48,7 @@ export function learnLinks(byMember: Sparse, leastBackers = 1): Sparse {
         floor = Math.max(addLeader(best, strengths, other, linksPerItem), 0);
       }
     }
-    const share = totals[item] ** -DISCOUNT.from;
+    const share = totals[item] ** -DISCOUNT_EXPONENTS.from;
     const links = new Map(best.map(other => [other, share * strengths[other]]));
     for (const other of others) {
       strengths[other] = backers[other] = 0;

@@ -3,7 +3,7 @@ import { dot, type Embedding, emptyEmbedding } from './embedding';
 import { seededRandom } from './numbers';
 import { type Sparse, transpose } from './sparse';
 
-const ROUNDS = 6;
+const ITERATION_COUNT = 12;
 const NEGLIGIBLE = 1e-8;
 
 function multiply({ height, starts, columns, values }: Sparse, other: Embedding): Embedding {
@@ -56,13 +56,13 @@ function orthonormalise(embedding: Embedding): Embedding {
 /** Each row along the matrix's `size` strongest directions: a truncated SVD by subspace iteration. */
 export function factorise(matrix: Sparse, size: number): Embedding {
   const random = seededRandom(1);
-  const turned = transpose(matrix);
+  const transposed = transpose(matrix);
   let basis: Embedding = {
     size,
     values: new Float32Array(matrix.width * size).map(() => random() - 0.5),
   };
-  for (let round = 0; round < ROUNDS; round++) {
-    basis = orthonormalise(multiply(turned, multiply(matrix, basis)));
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    basis = orthonormalise(multiply(transposed, multiply(matrix, basis)));
   }
   return multiply(matrix, basis);
 }

@@ -42,6 +42,16 @@ export function rowOf({ starts, columns, values }: Sparse, row: number): Row {
   return entries;
 }
 
+export function hasEntry({ starts, columns }: Sparse, row: number, column: number): boolean {
+  return columns.subarray(starts[row], starts[row + 1]).includes(column);
+}
+
+export function toDense(row: Row, length: number): Float32Array {
+  const values = new Float32Array(length);
+  row.forEach((value, index) => (values[index] = value));
+  return values;
+}
+
 export function mapRows(
   matrix: Sparse,
   change: (entries: Row) => Row,

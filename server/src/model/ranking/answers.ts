@@ -1,38 +1,55 @@
 import { NOTE_FAMILIES } from '../../../../shared/enums';
 import { AXES, axisLean, type AxisScores, topFamiliesOf } from '../../../../shared/taste';
 import type { Catalogue } from '../model';
-import { perGroup } from './features';
-import type { Query, Scorer } from './search';
+import { createGroupFeature } from './features';
+import { type LazyFeature, type Query, toScorer } from './search';
 
 // Never refitted: whatever other members do, the test must decide a newcomer's list.
 const AXES_WEIGHT = 6;
+const COMMON_AXES_WEIGHT = 0.15;
 const FAMILY_WEIGHT = 0.5;
 
 /** From -1 to 1, in the order of `AXES`. */
 export const leansOf = (scores: AxisScores) =>
   Float32Array.from(AXES, axis => axisLean(scores[axis]));
 
-const square = (value: number) => value * value;
-
-function nearnessOnAxes({ axes: { size, values } }: Catalogue, [a, b, c, d]: Float32Array): Scorer {
-  return (scores, weight) => {
-    for (let perfume = 0, at = 0; perfume < scores.length; perfume++, at += size) {
-      const distance =
-        square(values[at] - a) +
-        square(values[at + 1] - b) +
-        square(values[at + 2] - c) +
-        square(values[at + 3] - d);
-      scores[perfume] -= weight * distance;
-    }
+/** The negated squared distance from `leans` on the four axes. */
+function createAxisFeature(
+  { axes: { size, values } }: Catalogue,
+  leans: Float32Array,
+): LazyFeature {
+  return {
+    maxValue: 0,
+    // Unrolled, since it runs for every perfume.
+    getValue: perfume => {
+      const offset = perfume * size;
+      const warm = values[offset] - leans[0];
+      const deep = values[offset + 1] - leans[1];
+      const sweet = values[offset + 2] - leans[2];
+      const bold = values[offset + 3] - leans[3];
+      return -(warm * warm + deep * deep + sweet * sweet + bold * bold);
+    },
   };
 }
 
-/** Perfumes that lie where the answers do, led by a family on the member's card. */
-export function answersQuery(catalogue: Catalogue, scores: AxisScores): Query {
+/**
+ * `query` favours perfumes near `scores` on the axes, and those whose lead family is a top family.
+ * `commonQuery` is the small part of it that also applies to the member's interests.
+ */
+export function buildAnswersQueries(
+  catalogue: Catalogue,
+  scores: AxisScores,
+): { query: Query; commonQuery: Query } {
+  const axisFeature = createAxisFeature(catalogue, leansOf(scores));
   const topFamilies = topFamiliesOf(scores);
-  const isOnCard = Float32Array.from(NOTE_FAMILIES, family => Number(topFamilies.includes(family)));
-  return [
-    [AXES_WEIGHT, nearnessOnAxes(catalogue, leansOf(scores))],
-    [FAMILY_WEIGHT, perGroup(catalogue.leadFamilies, isOnCard)],
-  ];
+  const familyValues = Float32Array.from(NOTE_FAMILIES, family =>
+    Number(topFamilies.includes(family)),
+  );
+  return {
+    query: [
+      [AXES_WEIGHT, toScorer(axisFeature)],
+      [FAMILY_WEIGHT, createGroupFeature(catalogue.leadFamilies, familyValues)],
+    ],
+    commonQuery: [[COMMON_AXES_WEIGHT, axisFeature]],
+  };
 }

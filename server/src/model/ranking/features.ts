@@ -1,25 +1,36 @@
-import { directionOf, type Embedding } from '../math/embedding';
+import { directionOf, dot, type Embedding } from '../math/embedding';
 import { sum } from '../math/numbers';
-import { addTo, mapRow, type Row, type Sparse, strongest, sumRows, unitRow } from '../math/sparse';
+import {
+  addTo,
+  mapRow,
+  type Row,
+  type Sparse,
+  strongest,
+  sumRows,
+  toDense,
+  unitRow,
+} from '../math/sparse';
 import type { Scale, TermIndex } from '../model';
-import type { Feature, Scorer } from './search';
+import type { Feature, LazyFeature, Scorer } from './search';
 
 const TERMS_IN_PROFILE = 14;
 const LINK_GAIN = 150;
 const LINK_DISCOUNT = 0.7;
-const BAND_BLUR = 2;
-/** A habit shows only against this many imagined perfumes, spread as the catalogue is. */
-const DOUBT = 4;
+const KERNEL_BANDWIDTH = 4;
+/** Smooths a lift with this many pseudo-observations, distributed as the catalogue is. */
+const PRIOR_COUNT = 4;
 
-/** A value for each of the groups, such as brands, that perfumes are in. */
-export function perGroup(groups: Int32Array, values: Float32Array): Scorer {
-  const isTelling = values.some(Boolean);
+export function createPerfumeScorer(values: Float32Array): Scorer {
   return (scores, weight) => {
-    const count = isTelling ? scores.length : 0;
-    for (let perfume = 0; perfume < count; perfume++) {
-      scores[perfume] += weight * values[groups[perfume]];
+    for (let perfume = 0, end = scores.length; perfume < end; perfume++) {
+      scores[perfume] += weight * values[perfume];
     }
   };
+}
+
+/** `groups` holds each perfume's index into `values`. */
+export function createGroupFeature(groups: Int32Array, values: Float32Array): LazyFeature {
+  return { maxValue: Math.max(...values), getValue: perfume => values[groups[perfume]] };
 }
 
 export function forSome(values: Row): Scorer {
@@ -31,24 +42,27 @@ export function forSome(values: Row): Scorer {
     });
 }
 
-/** The product of each perfume's terms with a profile, by way of the perfumes that have them. */
-export function matching({ starts, columns, values }: Sparse, profile: Row): Scorer {
+/** The dot product of each perfume's terms with `profile`, from the terms' posting lists. */
+export function createPostingsScorer({ starts, columns, values }: Sparse, profile: Row): Scorer {
   return (scores, weight) => {
-    for (const [term, strength] of profile) {
-      const factor = weight * strength;
-      for (
-        let at = starts[term], end = starts[term + 1];
-        at < end && columns[at] < scores.length;
-        at++
-      ) {
-        scores[columns[at]] += factor * values[at];
+    const perfumeCount = scores.length;
+    for (const [term, termWeight] of profile) {
+      const factor = weight * termWeight;
+      const end = starts[term + 1];
+      for (let entry = starts[term]; entry < end && columns[entry] < perfumeCount; entry++) {
+        scores[columns[entry]] += factor * values[entry];
       }
     }
   };
 }
 
-export function closeness(embedding: Embedding, perfumes: Row): Feature {
-  return { embedding, direction: directionOf(embedding, perfumes) };
+/** The cosine with the weighted sum of `perfumes`. */
+export function createCosineFeature(embedding: Embedding, perfumes: Row): LazyFeature {
+  const direction = directionOf(embedding, perfumes);
+  return {
+    maxValue: Math.hypot(...direction),
+    getValue: perfume => dot(embedding, perfume, direction),
+  };
 }
 
 /** The terms that weigh most among some perfumes. */
@@ -57,24 +71,39 @@ export function termProfile({ byPerfume }: TermIndex, perfumes: Row): Row {
 }
 
 export function sharedTerms(index: TermIndex, perfumes: Row): Feature {
-  return matching(index.byTerm, termProfile(index, perfumes));
+  return createPostingsScorer(index.byTerm, termProfile(index, perfumes));
 }
 
-/** How much likelier each part of a scale is among some perfumes than in the whole catalogue. */
-export function habit({ bands, shares }: Scale, perfumes: Row): Feature {
-  const chosen: Row = new Map();
-  perfumes.forEach((weight, perfume) => addTo(chosen, bands[perfume], weight));
-  const lifts = new Float32Array(shares.length).fill(DOUBT);
-  for (const [band, weight] of chosen) {
-    const nearness = shares.map((_, other) => Math.exp(-Math.abs(other - band) / BAND_BLUR));
-    const usual = sum(nearness.map((near, other) => near * shares[other]));
-    nearness.forEach((near, other) => (lifts[other] += (weight * near) / usual));
+/** `sharedTerms` as a lazy feature, which avoids scanning the posting lists of common terms. */
+export function createTermFeature(index: TermIndex, perfumes: Row): LazyFeature {
+  const { width, starts, columns, values } = index.byPerfume;
+  const profile = termProfile(index, perfumes);
+  const termWeights = toDense(profile, width);
+  return {
+    maxValue: Math.hypot(...profile.values()),
+    getValue: perfume => {
+      let product = 0;
+      for (let entry = starts[perfume]; entry < starts[perfume + 1]; entry++) {
+        product += values[entry] * termWeights[columns[entry]];
+      }
+      return product;
+    },
+  };
+}
+
+/** The log ratio of a band's kernel density among `perfumes` to that in the whole catalogue. */
+export function createLiftFeature({ bands, shares }: Scale, perfumes: Row): LazyFeature {
+  const bandWeights: Row = new Map();
+  perfumes.forEach((weight, perfume) => addTo(bandWeights, bands[perfume], weight));
+  const lifts = new Float32Array(shares.length).fill(PRIOR_COUNT);
+  for (const [band, weight] of bandWeights) {
+    const kernel = shares.map((_, other) => Math.exp(-Math.abs(other - band) / KERNEL_BANDWIDTH));
+    const expected = sum(kernel.map((value, other) => value * shares[other]));
+    kernel.forEach((value, other) => (lifts[other] += (weight * value) / expected));
   }
-  const total = sum(chosen.values()) + DOUBT;
-  return perGroup(
-    bands,
-    lifts.map(lift => Math.log(lift / total)),
-  );
+  const total = sum(bandWeights.values()) + PRIOR_COUNT;
+  const logLifts = lifts.map(lift => Math.log(lift / total));
+  return createGroupFeature(bands, logLifts);
 }
 
 /** How strongly other items are linked to the chosen ones, with diminishing returns. */

@@ -1,34 +1,45 @@
 import fc from 'fast-check';
-import { perPerfume, search } from './search';
+import { createPerfumeScorer } from './features';
+import { MAX_RESULTS_PER_BRAND, searchPerfumes } from './search';
 
-const hundredths = max => fc.nat(100 * max).map(value => value / 100);
-const towards = angle => [Math.cos(angle), Math.sin(angle)];
+const RESULT_COUNT = 20;
+const MAX_VALUE = 50;
 
-test('skipping cosines finds the same scores as computing them all', () => {
-  const anyPerfumes = fc.array(fc.record({ value: hundredths(5), angle: hundredths(6) }), {
-    size: 'medium',
-  });
+const perfumesArbitrary = fc.array(
+  fc.record({ brand: fc.nat(1), value: fc.nat(MAX_VALUE), lazyValue: fc.nat(MAX_VALUE) }),
+  { size: 'medium' },
+);
+
+function searchExhaustively(perfumes, lazyWeight, excluded) {
+  const getScore = index => perfumes[index].value + lazyWeight * perfumes[index].lazyValue;
+  const brandCounts = [0, 0];
+  return [...perfumes.keys()]
+    .filter(index => !excluded.includes(index))
+    .sort((left, right) => getScore(right) - getScore(left))
+    .filter(index => ++brandCounts[perfumes[index].brand] <= MAX_RESULTS_PER_BRAND)
+    .slice(0, RESULT_COUNT);
+}
+
+test('the pruned search returns the same results as an exhaustive one', () => {
   fc.assert(
-    fc.property(anyPerfumes, hundredths(5), fc.array(fc.nat(120)), (perfumes, weight, excluded) => {
-      const embedding = {
-        size: 2,
-        values: new Float32Array(perfumes.flatMap(({ angle }) => towards(angle))),
-      };
-      const query = [
-        [1, perPerfume(Float32Array.from(perfumes, ({ value }) => value))],
-        [weight, { embedding, direction: new Float32Array(towards(1)) }],
-      ];
-      const scores = perfumes.map(({ value, angle }) => value + weight * Math.cos(angle - 1));
-      const best = scores
-        .filter((_, perfume) => !excluded.includes(perfume))
-        .sort((one, other) => other - one)
-        .slice(0, 5);
-
-      const found = search({ recommendableCount: perfumes.length }, query, excluded, 5);
-      expect(found.map(perfume => scores[perfume])).toEqual(
-        best.map(score => expect.closeTo(score, 4)),
-      );
-    }),
+    fc.property(
+      perfumesArbitrary,
+      fc.nat(3),
+      fc.array(fc.nat(120)),
+      (perfumes, lazyWeight, excluded) => {
+        const catalogue = {
+          recommendableCount: perfumes.length,
+          brands: perfumes.map(({ brand }) => brand),
+        };
+        const query = [
+          [1, createPerfumeScorer(Float32Array.from(perfumes, ({ value }) => value))],
+          [lazyWeight, { maxValue: MAX_VALUE, getValue: index => perfumes[index].lazyValue }],
+        ];
+        expect(searchPerfumes(catalogue, query, excluded, RESULT_COUNT)).toEqual(
+          searchExhaustively(perfumes, lazyWeight, excluded),
+        );
+      },
+    ),
     { seed: 1 },
   );
 });

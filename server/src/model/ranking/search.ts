@@ -1,91 +1,128 @@
-import { dot, type Embedding } from '../math/embedding';
-import { addLeader, rankBy, sum } from '../math/numbers';
+import { RECOMMENDATION_COUNT } from '../../../../shared/limits';
+import { rankBy, sum } from '../math/numbers';
 import type { Catalogue } from '../model';
 
-/** Adds a value for each perfume, times a weight, to its score. */
+/** Leaves the top twelve unchanged, and keeps enough brands in the results for a varied set. */
+export const MAX_RESULTS_PER_BRAND = RECOMMENDATION_COUNT;
+
+/** A feature evaluated for all perfumes at once: it adds `weight` times its value to `scores`. */
 export type Scorer = (scores: Float32Array, weight: number) => void;
 
-/** The cosine of each perfume with a direction. */
-interface Cosine {
-  embedding: Embedding;
-  direction: Float32Array;
+/** A feature evaluated one perfume at a time. `getValue` never exceeds `maxValue`. */
+export interface LazyFeature {
+  maxValue: number;
+  getValue(perfume: number): number;
 }
 
-export type Feature = Scorer | Cosine;
+export type Feature = Scorer | LazyFeature;
 
-/** A perfume's score is the weighted sum of these features. */
+/** A perfume's score is the weighted sum of these. A lazy feature's weight must be 0 or more. */
 export type Query = [weight: number, feature: Feature][];
 
-function runScorers({ recommendableCount }: Catalogue, query: Query): Float32Array {
-  const scores = new Float32Array(recommendableCount);
+/** A query whose scorers have been summed into `scores`, one per recommendable perfume. */
+interface SearchPlan {
+  scores: Float32Array;
+  lazyTerms: (LazyFeature & { weight: number })[];
+}
+
+interface Result {
+  perfume: number;
+  brand: number;
+  score: number;
+}
+
+/** Adds `query` to a plan without changing the original, so several searches can share one. */
+export function extendPlan(plan: SearchPlan, query: Query): SearchPlan {
+  const hasScorer = query.some(([, feature]) => typeof feature === 'function');
+  const scores = hasScorer ? plan.scores.slice() : plan.scores;
+  const lazyTerms = [...plan.lazyTerms];
   for (const [weight, feature] of query) {
     if (typeof feature === 'function') {
       feature(scores, weight);
+    } else {
+      lazyTerms.push({ weight, ...feature });
     }
   }
-  return scores;
+  return { scores, lazyTerms };
 }
 
-function cosinesOf(query: Query) {
-  const cosines = query.flatMap(([weight, feature]) =>
-    typeof feature !== 'function' && feature.direction.some(Boolean) ? { weight, ...feature } : [],
-  );
-  return rankBy(cosines, ({ weight }) => weight);
-}
-
-export function perPerfume(values: Float32Array): Scorer {
-  return (scores, weight) => {
-    for (let perfume = 0; perfume < scores.length; perfume++) {
-      scores[perfume] += weight * values[perfume];
-    }
-  };
-}
-
-/** The same query with its scorers run once, for use in several searches. */
-export function condense(catalogue: Catalogue, query: Query): Query {
-  const cosines = query.filter(([, feature]) => typeof feature !== 'function');
-  return [[1, perPerfume(runScorers(catalogue, query))], ...cosines];
-}
-
-export function valuesOf(catalogue: Catalogue, feature: Feature, perfumes: number[]): number[] {
-  if (typeof feature !== 'function') {
-    return perfumes.map(perfume => dot(feature.embedding, perfume, feature.direction));
-  }
-  const scores = runScorers(catalogue, [[1, feature]]);
-  return perfumes.map(perfume => scores[perfume]);
-}
-
-/**
- * The recommendable perfumes that score highest, best first. It is exact: cosines cost most, and
- * are skipped only where even perfect ones could not bring a perfume in.
- */
-export function search(
-  catalogue: Catalogue,
-  query: Query,
-  excluded: Iterable<number>,
-  count: number,
-): number[] {
-  const scores = runScorers(catalogue, query);
+export function createPlan(catalogue: Catalogue, query: Query, excluded: Iterable<number>) {
+  const scores = new Float32Array(catalogue.recommendableCount);
   for (const perfume of excluded) {
     if (perfume < scores.length) {
       scores[perfume] = -Infinity;
     }
   }
-  const cosines = cosinesOf(query);
-  const headroom = sum(cosines.map(({ weight }) => weight));
-  const best: number[] = [];
-  let floor = -Infinity;
+  return extendPlan({ scores, lazyTerms: [] }, query);
+}
 
-  for (let perfume = 0; perfume < scores.length; perfume++) {
-    let ceiling = scores[perfume] + headroom;
-    for (let index = 0; index < cosines.length && ceiling > floor; index++) {
-      const { weight, embedding, direction } = cosines[index];
-      ceiling -= weight * (1 - dot(embedding, perfume, direction));
+/** For a feature that dominates its query, and so would be evaluated for nearly every perfume. */
+export function toScorer({ getValue }: LazyFeature): Scorer {
+  return (scores, weight) => {
+    for (let perfume = 0, end = scores.length; perfume < end; perfume++) {
+      scores[perfume] += weight * getValue(perfume);
     }
-    if (ceiling > floor) {
-      scores[perfume] = ceiling;
-      floor = addLeader(best, scores, perfume, count);
-    }
+  };
+}
+
+export function evaluateFeature(catalogue: Catalogue, feature: Feature, perfumes: number[]) {
+  if (typeof feature !== 'function') {
+    return perfumes.map(perfume => feature.getValue(perfume));
   }
-  return best;
+  const values = new Float32Array(catalogue.recommendableCount);
+  feature(values, 1);
+  return perfumes.map(perfume => values[perfume]);
+}
+
+/** The first index from `start` whose score exceeds `minScore`, or `scores.length`. */
+function findNextAbove(scores: Float32Array, start: number, minScore: number): number {
+  const end = scores.length;
+  let index = start;
+  while (index < end && scores[index] <= minScore) {
+    index++;
+  }
+  return index;
+}
+
+/** Keeps `results` sorted by score, and within `count` and `MAX_RESULTS_PER_BRAND`. */
+function insertResult(results: Result[], result: Result, count: number): void {
+  results.splice(results.findLastIndex(({ score }) => score >= result.score) + 1, 0, result);
+  const surplus = results.filter(({ brand }) => brand === result.brand).at(MAX_RESULTS_PER_BRAND);
+  results.splice(surplus ? results.indexOf(surplus) : count, 1);
+}
+
+/**
+ * The top `count` perfumes, best first. It is exact: a perfume's remaining lazy features are
+ * skipped only when its upper bound cannot enter the results.
+ */
+export function runPlan({ brands }: Catalogue, { scores, lazyTerms }: SearchPlan, count: number) {
+  const terms = rankBy(lazyTerms, ({ weight }) => weight);
+  const maxLazyScore = sum(terms.map(({ weight, maxValue }) => weight * maxValue));
+  const results: Result[] = [];
+  let threshold = -Infinity;
+
+  const perfumeCount = scores.length;
+  let perfume = 0;
+  while (perfume < perfumeCount) {
+    let upperBound = scores[perfume] + maxLazyScore;
+    for (let index = 0; upperBound > threshold && index < terms.length; index++) {
+      const { weight, maxValue, getValue } = terms[index];
+      upperBound -= weight * (maxValue - getValue(perfume));
+    }
+    if (upperBound > threshold) {
+      insertResult(results, { perfume, brand: brands[perfume], score: upperBound }, count);
+      threshold = results.at(count - 1)?.score ?? -Infinity;
+    }
+    perfume = findNextAbove(scores, perfume + 1, threshold - maxLazyScore);
+  }
+  return results.map(result => result.perfume);
+}
+
+export function searchPerfumes(
+  catalogue: Catalogue,
+  query: Query,
+  excluded: Iterable<number>,
+  count: number,
+): number[] {
+  return runPlan(catalogue, createPlan(catalogue, query, excluded), count);
 }

@@ -1,11 +1,12 @@
-export const FEATURE_NAMES = [
+/** Features that are the same for all members. Training sums them into `Model.priorScores`. */
+export const PRIOR_FEATURE_NAMES = ['fame', 'likes', 'approval'] as const;
+
+export const MEMBER_FEATURE_NAMES = [
   'scent',
   'notes',
   'sameBrand',
   'gender',
   'era',
-  'fame',
-  'likes',
   'reach',
   'triedTogether',
   'likedTogether',
@@ -14,22 +15,25 @@ export const FEATURE_NAMES = [
   'likeMinded',
 ] as const;
 
-export type FeatureName = (typeof FEATURE_NAMES)[number];
-export type Weights = Record<FeatureName, number>;
+export const FEATURE_NAMES = [...PRIOR_FEATURE_NAMES, ...MEMBER_FEATURE_NAMES];
 
-/** For day one, when the catalogue is all there is to go by. Training refits them. */
+export type MemberFeatureName = (typeof MEMBER_FEATURE_NAMES)[number];
+export type Weights = Record<(typeof FEATURE_NAMES)[number], number>;
+
+/** The weights without member data, and the prior of `refitWeights`. */
 export const DEFAULT_WEIGHTS: Weights = {
   scent: 7,
   notes: 4,
-  sameBrand: 0.4,
+  sameBrand: 0.15,
   gender: 0.6,
   era: 0.3,
   fame: 2.5,
   likes: 0.15,
+  approval: 0.5,
   reach: 0.05,
   triedTogether: 0.1,
   likedTogether: 0.3,
-  brandsTogether: 0.05,
+  brandsTogether: 0.1,
   audience: 0.1,
   likeMinded: 1,
 };

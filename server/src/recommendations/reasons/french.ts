@@ -2,7 +2,7 @@ import type { ENGLISH_REASONS } from './english';
 
 // Note names stay as imported, so they stand apart from the sentence and need no article.
 export const FRENCH_REASONS: typeof ENGLISH_REASONS = {
-  pair: '{{first}} et {{second}}',
+  pair: '{{first}}, {{second}}',
   similarity: 'Notes en commun : {{notes}}',
   owned: 'votre {{name}}',
   rated: '{{name}}, que vous avez bien noté',
@@ -28,6 +28,8 @@ export const FRENCH_REASONS: typeof ENGLISH_REASONS = {
   sharedNotes2: 'Comme dans {{favourite}} : {{notes}}.',
   addedNote1: 'Comme dans {{favourite}} : {{notes}}. En plus : {{added}}.',
   addedNote2: 'Un écho à {{favourite}} : {{notes}}. Sa différence : {{added}}.',
+  similarScent1: 'Rappelle {{favourite}} : {{notes}}.',
+  similarScent2: 'Un air de famille avec {{favourite}} : {{notes}}.',
   sameBrand1: 'De la même maison que {{favourite}} : {{notes}}.',
   sameBrand2: 'Par la maison qui signe {{favourite}} : {{notes}}.',
   likedTogether1: 'Plaît aux membres qui aiment {{favourite}} : {{notes}}.',

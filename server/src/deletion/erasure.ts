@@ -3,21 +3,21 @@ import { nextGeneration } from '../training/forgetting';
 import { type LedgerEntry, purgeDateOf } from './ledger/ledger-entry';
 import { MEMBER_TABLES, USER_COLUMN_RULES } from './rules';
 
-const ERASED_TABLES = MEMBER_TABLES.filter(({ fate }) => fate === 'erased');
+const DELETE_CLAUSES = MEMBER_TABLES.filter(({ fate }) => fate === 'erased').map(
+  ({ table, rows }) => `deleted_${table} AS (DELETE FROM ${table} WHERE ${rows})`,
+);
 const COLUMN_RESETS = Object.entries(USER_COLUMN_RULES)
   .filter(([, { fate }]) => fate === 'erased')
   .map(([column]) => `${column} = DEFAULT`);
 
-/** Carries out a ledger entry. Doing so again changes nothing. */
-export async function erase(tx: Queries, entry: LedgerEntry): Promise<void> {
+/** Erases the personal data of `entry.userId`. Idempotent. */
+export async function eraseAccount(tx: Queries, entry: LedgerEntry): Promise<void> {
   const { userId, at, erasePostsNow, receiptHash } = entry;
-  // Waits for the member's writes in flight and for new followers, and holds off later ones.
+  // This row lock serializes the erasure with the member's writes and with new follows.
   if (!(await tx.first('SELECT id FROM users WHERE id = $1 FOR UPDATE', [userId]))) {
     return recordAbsent(tx, [entry]);
   }
-  for (const { table, rows } of ERASED_TABLES) {
-    await tx.rows(`DELETE FROM ${table} WHERE ${rows}`, [userId]);
-  }
+  await tx.rows(`WITH ${DELETE_CLAUSES} SELECT`, [userId]);
   await tx.rows(
     `UPDATE users SET ${COLUMN_RESETS}, deleted_at = $2 WHERE id = $1 AND deleted_at IS NULL`,
     [userId, at],

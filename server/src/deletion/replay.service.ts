@@ -3,7 +3,7 @@ import { MINUTE } from '../../../shared/durations';
 import { Clock } from '../common/clock';
 import { SetupError } from '../common/setup-error';
 import { Database } from '../database/database';
-import { erase, recordAbsent } from './erasure';
+import { eraseAccount, recordAbsent } from './erasure';
 import { Ledger } from './ledger/ledger';
 import type { LedgerEntry } from './ledger/ledger-entry';
 
@@ -61,7 +61,7 @@ export class ReplayService {
   /** Resolves to whether it worked. */
   async tryErase(entry: LedgerEntry): Promise<boolean> {
     try {
-      await this.database.transaction(tx => erase(tx, entry));
+      await this.database.transaction(tx => eraseAccount(tx, entry));
       return true;
     } catch (error) {
       this.retrySoon(`The erasure of ${entry.receiptHash}`, error);

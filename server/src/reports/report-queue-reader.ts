@@ -41,7 +41,7 @@ export class ReportQueueReader {
     private readonly images: ImagesService,
   ) {}
 
-  async list({ queue, page }: ReportQueueQuery): Promise<Page<ReportedPost>> {
+  async listPosts({ queue, page }: ReportQueueQuery): Promise<Page<ReportedPost>> {
     const { entries, order, reports } = QUEUES[queue];
     const rows = await this.database.rows<ReportedPostRow>(
       `SELECT type AS "targetType", id AS "targetId", review_id AS "reviewId", text, status,
@@ -55,15 +55,21 @@ export class ReportQueueReader {
            ORDER BY created_at DESC, id LIMIT ${PAGE_SIZE}
          )) AS reports
        FROM (${entries} ORDER BY ${order} LIMIT ${PAGE_FETCH} OFFSET $1) entry
-       JOIN ${POSTS} post USING (id)
+       JOIN LATERAL (
+         SELECT * FROM ${POSTS} posts WHERE id = entry.id
+         LIMIT 1 -- forces an index lookup per entry instead of a scan of both tables
+       ) post USING (id)
        ORDER BY ${order}`,
       [offsetOf(page)],
     );
-    const named = (member: AuthorRow | null) => member && toAuthor(member, this.images);
+    const toOptionalAuthor = (member: AuthorRow | null) => member && toAuthor(member, this.images);
     const posts = rows.map(row => ({
       ...row,
-      author: named(row.author),
-      reports: row.reports.map(report => ({ ...report, reporter: named(report.reporter) })),
+      author: toOptionalAuthor(row.author),
+      reports: row.reports.map(report => ({
+        ...report,
+        reporter: toOptionalAuthor(report.reporter),
+      })),
     }));
     return toPage(posts, page);
   }

@@ -21,8 +21,8 @@ export class ReportsController {
   }
 
   @Get('admin/reports')
-  list(@Query() query: ReportQueueQuery) {
-    return this.queue.list(query);
+  listPosts(@Query() query: ReportQueueQuery) {
+    return this.queue.listPosts(query);
   }
 
   @Post('admin/reports/hide')

@@ -10,7 +10,9 @@ const FRAMES = {
   perfume: { width: 800, height: 800, fit: 'inside', withoutEnlargement: true },
 } satisfies Record<string, ResizeOptions>;
 
+// Limits memory use: no operation cache, and one thread per image.
 sharp.cache(false);
+sharp.concurrency(1);
 
 /** Re-encodes any accepted picture as an upright JPEG without metadata. */
 export async function normaliseImage(bytes: Buffer, frame: keyof typeof FRAMES): Promise<Buffer> {

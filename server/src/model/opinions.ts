@@ -41,8 +41,7 @@ export const tried = (opinions: Row) =>
   mapRow(opinions, opinion => (opinion === DISMISSED ? 0 : Math.sqrt(Math.abs(opinion))));
 
 /** Training stores opinions as 32-bit floats, hence `Math.fround`. */
-export const omitViews = (opinions: Row) =>
-  mapRow(opinions, opinion => (opinion === Math.fround(VIEWED) ? 0 : opinion));
+export const isView = (opinion: number) => opinion === Math.fround(VIEWED);
 
 export const liked = (opinions: Row) =>
   mapRow(opinions, opinion => (opinion >= LIKED_FROM ? opinion : 0));

@@ -17,18 +17,18 @@ beforeAll(async () => {
   model = train(perfumes, crowd);
 });
 
-const find = id => perfumes.find(perfume => perfume.id === id);
+const findPerfume = id => perfumes.find(perfume => perfume.id === id);
 const did = ({ history }, id, ...signals) => signals.some(signal => history[signal]?.includes(id));
-const likes = (someone, id) =>
+const hasLiked = (someone, id) =>
   did(someone, id, 'owned', 'wishlist', 'rated4', 'rated5') &&
   !did(someone, id, 'dismissed', 'rated1', 'rated2', 'rated3');
 
-const CLAIMS = {
+const ASSERTIONS_BY_KIND = {
   answer({ pole }, perfume, { axisScores }) {
     const axis = POLES.findIndex(poles => poles.includes(pole));
-    const place = vectorOf(model.axes, model.positions.get(perfume.id))[axis];
+    const axisValue = vectorOf(model.axes, model.positions.get(perfume.id))[axis];
     expect(scentCodeOf(axisScores)[axis]).toBe(pole[0].toUpperCase());
-    expect(POLES[axis][place > 0 ? 1 : 0]).toBe(pole);
+    expect(POLES[axis][axisValue > 0 ? 1 : 0]).toBe(pole);
   },
   family({ family, noteIds }, perfume, { axisScores }) {
     expect(topFamiliesOf(axisScores)).toContain(family);
@@ -37,27 +37,29 @@ const CLAIMS = {
     noteIds.forEach(id => expect(model.noteFamilies.get(id)).toBe(family));
   },
   sharedNotes({ favourite, noteIds, addedNoteId }, perfume) {
-    const itsNotes = find(favourite.perfumeId).noteIds;
+    const itsNotes = findPerfume(favourite.perfumeId).noteIds;
     expect(itsNotes).toEqual(expect.arrayContaining(noteIds));
     expect(itsNotes).not.toContain(addedNoteId);
     expect([null, ...perfume.noteIds]).toContain(addedNoteId);
   },
   similarScent({ favourite }, perfume) {
-    const favouriteAccords = find(favourite.perfumeId).accords;
+    const favouriteAccords = findPerfume(favourite.perfumeId).accords;
     expect(perfume.accords.filter(accord => favouriteAccords.includes(accord))).not.toEqual([]);
   },
   sameBrand({ favourite }, perfume) {
-    expect(find(favourite.perfumeId).brand).toBe(perfume.brand);
+    expect(findPerfume(favourite.perfumeId).brand).toBe(perfume.brand);
   },
   likedTogether({ favourite }, { id }) {
-    const fans = crowd.filter(other => likes(other, id) && likes(other, favourite.perfumeId));
-    expect(fans.length).toBeGreaterThan(1);
+    const likingMembers = crowd.filter(
+      other => hasLiked(other, id) && hasLiked(other, favourite.perfumeId),
+    );
+    expect(likingMembers.length).toBeGreaterThan(1);
   },
   likeMinded(_, { id }, { axisScores }) {
-    const fans = crowd.filter(
-      other => likes(other, id) && scentCodeOf(other.axisScores) === scentCodeOf(axisScores),
+    const likingMembers = crowd.filter(
+      other => hasLiked(other, id) && scentCodeOf(other.axisScores) === scentCodeOf(axisScores),
     );
-    expect(fans.length).toBeGreaterThan(1);
+    expect(likingMembers.length).toBeGreaterThan(1);
   },
 };
 
@@ -69,18 +71,18 @@ test('every claim of every reason is true of the data', () => {
         const { kind, noteIds, favourite } = evidence;
         kindsSeen.add(kind);
         expect([1, 2]).toContain(new Set(noteIds).size);
-        expect(find(perfumeId).noteIds).toEqual(expect.arrayContaining(noteIds));
+        expect(findPerfume(perfumeId).noteIds).toEqual(expect.arrayContaining(noteIds));
         if (favourite) {
           const signals = favourite.relation === 'owned' ? ['owned'] : ['rated4', 'rated5'];
           expect(did(someone, favourite.perfumeId, ...signals)).toBe(true);
-          expect(likes(someone, favourite.perfumeId)).toBe(true);
+          expect(hasLiked(someone, favourite.perfumeId)).toBe(true);
         }
-        CLAIMS[kind]?.(evidence, find(perfumeId), someone);
+        ASSERTIONS_BY_KIND[kind]?.(evidence, findPerfume(perfumeId), someone);
       }
     }),
     { seed: 1, numRuns: 150 },
   );
-  expect([...kindsSeen]).toEqual(expect.arrayContaining(Object.keys(CLAIMS)));
+  expect([...kindsSeen]).toEqual(expect.arrayContaining(Object.keys(ASSERTIONS_BY_KIND)));
 });
 
 test('no set gives the same reason twice', () => {
@@ -95,7 +97,7 @@ test('no set gives the same reason twice', () => {
 
 test('a reason can cite an owned perfume that has accords but no notes', () => {
   const favourite = {
-    ...find('Tom Ford: Tuscan Leather'),
+    ...findPerfume('Tom Ford: Tuscan Leather'),
     id: 'no notes',
     brand: 'Other',
     noteIds: [],

@@ -12,7 +12,7 @@ import {
   strongest,
 } from '../math/sparse';
 import type { Catalogue, Community } from '../model';
-import { brandOpinions, liked, omitViews, tried } from '../opinions';
+import { brandOpinions, isView, liked, tried } from '../opinions';
 import { learnAudiences } from './audiences';
 import { learnLinks } from './links';
 import { scaleOf } from './scales';
@@ -51,17 +51,18 @@ function learnLikedByCode(
   return likedByCode;
 }
 
-function learnApproval(opinions: Sparse): Float32Array {
-  const memberCounts = countMembers(opinions);
-  const approval = new Float32Array(opinions.width);
-  opinions.columns.forEach((perfume, index) => {
-    const memberCount = memberCounts.get(perfume);
-    if (memberCount) {
-      const deviation = opinions.values[index] - OPINION_PRIOR.mean;
-      approval[perfume] += deviation / (memberCount + OPINION_PRIOR.count);
+function learnApproval({ width, columns, values: opinions }: Sparse): Float32Array {
+  const memberCounts = new Int32Array(width);
+  const deviations = new Float32Array(width);
+  columns.forEach((perfume, entry) => {
+    if (!isView(opinions[entry])) {
+      memberCounts[perfume]++;
+      deviations[perfume] += opinions[entry] - OPINION_PRIOR.mean;
     }
   });
-  return approval;
+  return Float32Array.from(memberCounts, (count, perfume) =>
+    count >= QUORUM ? deviations[perfume] / (count + OPINION_PRIOR.count) : 0,
+  );
 }
 
 export function learnCommunity(catalogue: Catalogue, voices: Voices): Community {
@@ -78,7 +79,7 @@ export function learnCommunity(catalogue: Catalogue, voices: Voices): Community 
 
   return {
     likes: Float32Array.from(ids.keys(), perfume => Math.log1p(likeCounts.get(perfume) ?? 0)),
-    approval: learnApproval(mapRows(voices.opinions, omitViews)),
+    approval: learnApproval(voices.opinions),
     reach: scaleOf(percentiles(ids.map((_, perfume) => triedCounts.get(perfume) ?? 0))),
     triedTogether: learnLinks(perfumesTried),
     likedTogether: learnLinks(perfumesLiked, QUORUM),

@@ -2,7 +2,7 @@ import { LANGUAGES, NOTE_FAMILIES } from '../../../../shared/enums';
 import { wordReason } from './word-reason';
 
 const POLES = ['fresh', 'warm', 'light', 'deep', 'clean', 'sweet', 'quiet', 'bold'];
-const CITING = [
+const FAVOURITE_EVIDENCE = [
   { kind: 'sharedNotes', addedNoteId: null },
   { kind: 'sharedNotes', addedNoteId: 'honey' },
   { kind: 'similarScent' },
@@ -12,14 +12,14 @@ const CITING = [
 const EVIDENCE = [
   ...POLES.map(pole => ({ kind: 'answer', pole })),
   ...NOTE_FAMILIES.map(family => ({ kind: 'family', family })),
-  ...CITING.flatMap(citing =>
+  ...FAVOURITE_EVIDENCE.flatMap(citing =>
     ['owned', 'rated'].map(relation => ({ ...citing, favourite: { relation } })),
   ),
   { kind: 'likeMinded' },
   { kind: 'notes' },
 ];
 
-const reasonFor = (grounds, { language = 'en', place = 0, name = 'Shalimar' } = {}) =>
+const getReason = (grounds, { language = 'en', place = 0, name = 'Shalimar' } = {}) =>
   wordReason(
     { noteIds: ['tonka-bean', 'vanilla'], ...grounds },
     { language, place, nameOf: () => name },
@@ -31,7 +31,7 @@ test('each kind of evidence has its own whole sentences, which name all that it 
     for (const setting of LANGUAGES.flatMap(language =>
       [0, 1].map(place => ({ language, place })),
     )) {
-      const sentence = reasonFor(evidence, setting);
+      const sentence = getReason(evidence, setting);
       expect(sentence).toMatch(/^\p{Lu}[^{}]+\.$/u);
       expect(sentence).toMatch(
         setting.language === 'en' ? /tonka bean and vanilla/i : /tonka bean, vanilla/,
@@ -46,8 +46,8 @@ test('each kind of evidence has its own whole sentences, which name all that it 
 
 test('the fallback lists its notes, and a proper name keeps its capitals', () => {
   const grounds = { kind: 'similarity', noteIds: ['bergamot', 'iso-e-super'] };
-  expect(reasonFor(grounds)).toBe('Shares notes: bergamot, Iso E Super');
-  expect(reasonFor(grounds, { language: 'fr' })).toBe(
+  expect(getReason(grounds)).toBe('Shares notes: bergamot, Iso E Super');
+  expect(getReason(grounds, { language: 'fr' })).toBe(
     'Notes en commun\u00A0: bergamot, Iso E Super',
   );
 });
@@ -56,6 +56,6 @@ test.each(['L’Eau & <Co>', '{{notes}}', '$t(pair)', '$& $1'])(
   'the name %s stays as it is',
   name => {
     const grounds = { kind: 'sameBrand', noteIds: ['iris'], favourite: { relation: 'owned' } };
-    expect(reasonFor(grounds, { name })).toBe(`Iris, from the house behind your ${name}.`);
+    expect(getReason(grounds, { name })).toBe(`Iris, from the house behind your ${name}.`);
   },
 );

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,10 +12,14 @@ import DiscontinuedTag from './DiscontinuedTag';
 import PerfumeLink from './PerfumeLink';
 import PerfumePicture from './PerfumePicture';
 
+// At either size the window's edge clips a tile, which shows that the rail scrolls.
+const TILE_WIDTH = 'w-[124px] min-[400px]:w-[144px]';
+const TILE_HEIGHT = 'h-[124px] min-[400px]:h-[144px]';
+
 function Tile({ perfume }: { perfume: Perfume }) {
   return (
-    <PerfumeLink perfumeId={perfume.id} className="w-[124px] gap-1.5">
-      <PerfumePicture perfume={perfume} className="h-[124px] rounded-card" />
+    <PerfumeLink perfumeId={perfume.id} className={clsx('gap-1.5', TILE_WIDTH)}>
+      <PerfumePicture perfume={perfume} className={clsx('rounded-card', TILE_HEIGHT)} />
       <View>
         <StyledText variant="label" numberOfLines={2}>
           {perfume.name}
@@ -44,7 +49,7 @@ export default function PerfumeRail({ title, action, query }: PerfumeRailProps) 
         query={query}
         skeleton={
           <View className="-mr-5">
-            <Skeleton horizontal count={4} className="mb-10 h-[124px] w-[124px]" />
+            <Skeleton horizontal count={4} className={clsx('mb-10', TILE_WIDTH, TILE_HEIGHT)} />
           </View>
         }
       >

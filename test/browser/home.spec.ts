@@ -111,6 +111,19 @@ test('a member’s rail opens their picks', async ({ app, api, page }) => {
   await expect(page.getByRole('heading', { name: perfume.name, exact: true })).toBeVisible();
 });
 
+for (const width of [320, 360, 390, 412, 430]) {
+  test(`a rail's third tile is partly visible at a width of ${width}`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await app.open();
+
+    const tileBox = await getPerfumeRail(page, 'Trending').getByRole('button').nth(2).boundingBox();
+
+    const visibleRatio = (width - tileBox.x) / tileBox.width;
+    expect(visibleRatio).toBeGreaterThan(0.15);
+    expect(visibleRatio).toBeLessThan(0.85);
+  });
+}
+
 test('an ad that has not loaded takes no space, and leaves no gap', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open();

@@ -24,7 +24,7 @@ export default function SegmentedTabs<Option extends string>({
           aria-selected={option === value}
           onPress={() => onChange(option)}
           className={clsx(
-            'min-h-11 min-w-11 shrink grow justify-center rounded-full px-1 active:opacity-70',
+            'min-h-11 min-w-11 shrink grow justify-center rounded-full p-1 active:opacity-70',
             option === value ? 'bg-accent' : 'bg-card',
           )}
         >

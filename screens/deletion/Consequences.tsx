@@ -18,14 +18,15 @@ export default function Consequences({ preview, erasePostsNow }: ConsequencesPro
     reviews: t('deletion.reviews', { count: preview.reviews }),
     comments: t('deletion.comments', { count: preview.comments }),
   };
+  const hasPosts = preview.reviews + preview.comments > 0;
   return (
     <Card className="gap-4 p-4">
       <Fact heading={t('deletion.erasedNow')}>
         <StyledText>{t('deletion.personal', counts)}</StyledText>
-        {erasePostsNow && <StyledText>{t('deletion.postsNow', counts)}</StyledText>}
+        {hasPosts && erasePostsNow && <StyledText>{t('deletion.postsNow', counts)}</StyledText>}
       </Fact>
       <Fact heading={t('deletion.erasedBy', { date: formatDate(preview.purgeBy) })}>
-        {!erasePostsNow && <StyledText>{t('deletion.postsLater', counts)}</StyledText>}
+        {hasPosts && !erasePostsNow && <StyledText>{t('deletion.postsLater', counts)}</StyledText>}
         <StyledText>{t('deletion.learned')}</StyledText>
       </Fact>
     </Card>

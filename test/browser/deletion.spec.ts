@@ -55,6 +55,15 @@ test('acceptance check 12: a deleted member’s review reads "Deleted user"', as
   await expect(app.text(author.nickname)).toHaveCount(0);
 });
 
+test('the deletion preview omits posts for a member who has none', async ({ app, api }) => {
+  await app.open(await api.signUp());
+
+  await openDeletion(app);
+  await app.text('Erased right now').waitFor();
+
+  await expect(app.text('Deleted user')).toHaveCount(0);
+});
+
 test('after deletion the device holds no personal marker, and the receipt’s link opens', async ({
   app,
   api,

@@ -25,8 +25,8 @@ function findSplitWords(root) {
   return splitWords;
 }
 
-// The database is shared with other spec files, which expect a short report queue.
-test.afterAll(({ api }) => api.sql('DELETE FROM reports'));
+// Tests share a database, and expect the report queue to fit on one page.
+test.afterEach(({ api }) => api.sql('DELETE FROM reports'));
 
 test('SCREENS has an entry for every screen component', () => {
   const screenNames = readdirSync(join(__dirname, '../../screens'), { recursive: true })

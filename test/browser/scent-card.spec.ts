@@ -54,7 +54,7 @@ test('the card has a text equivalent, explains its letters, and is shared 1080 p
   expect((await image.stats()).isOpaque).toBe(true);
 });
 
-for (const [locale, words] of Object.entries({ 'en-GB': english, 'fr-FR': french })) {
+for (const [locale, translations] of Object.entries({ 'en-GB': english, 'fr-FR': french })) {
   test.describe(locale, () => {
     test.use({ locale });
 
@@ -67,19 +67,19 @@ for (const [locale, words] of Object.entries({ 'en-GB': english, 'fr-FR': french
       const member = await api.signUp();
       await page.clock.install();
       await app.open(member);
-      await app.tab(words.common.tabs.Profile).click();
-      await app.button(words.community.profile.takeTest).waitFor();
+      await app.tab(translations.common.tabs.Profile).click();
+      await app.button(translations.discovery.invitation.action).waitFor();
 
       for (const scores of EXTREME_SCORES) {
-        // Reconnecting fetches a stale profile again, and is much quicker than a restart.
+        // Reconnecting refetches the stale profile query, which is faster than a page reload.
         await context.setOffline(true);
-        await expect(app.text(words.common.offline.banner)).toBeVisible();
+        await expect(app.text(translations.common.offline.banner)).toBeVisible();
         const { scentCode } = (await takeTest(member, scores)).body;
         await page.clock.fastForward('00:45');
         await context.setOffline(false);
 
         const card = cardOn(page, scentCode);
-        await expect(card).toContainText(words.taste.identities[scentCode].title);
+        await expect(card).toContainText(translations.taste.identities[scentCode].title);
         expect(await card.evaluate(crampedTexts), scentCode).toEqual([]);
       }
     });

@@ -10,7 +10,7 @@ import { PerfumeReader } from '../perfumes/perfume-reader';
 import { memberFromRow } from '../training/member-columns';
 import { Curator, requestPicks } from './curator';
 import { type Place, refilled, standingPicks, withUndoneDismissals } from './places';
-import { type Grounds, wordReason } from './reasons/word-reason';
+import { formatReason, type Grounds } from './reasons/format-reason';
 import { ServingModel } from './serving-model';
 import { readBasis, saveSet, type SetBasis } from './set-store';
 
@@ -46,7 +46,7 @@ export class RecommendationsService {
       const isSettled =
         !placesToSave || (await this.saveUnlessChanged(memberId, now, basis, placesToSave));
       if (isSettled || attempt === ATTEMPTS) {
-        return this.present(picks, basis, language);
+        return this.buildResponse(picks, basis, language);
       }
     }
   }
@@ -87,7 +87,7 @@ export class RecommendationsService {
     });
   }
 
-  private async present(
+  private async buildResponse(
     picks: Choice['picks'],
     { history, createdAt }: SetBasis,
     language: Language,
@@ -99,11 +99,11 @@ export class RecommendationsService {
       ...picks.map(pick => pick.perfumeId),
       ...new Set(citedIds),
     ]);
-    const nameOf = (id: string) => perfumes.find(perfume => perfume.id === id)?.name;
-    const items = picks.map(({ perfumeId, evidence }, place) => ({
+    const getPerfumeName = (id: string) => perfumes.find(perfume => perfume.id === id)?.name;
+    const items = picks.map(({ perfumeId, evidence }, index) => ({
       perfumeId,
-      reason: wordReason(evidence, { language, place, nameOf }),
-      perfume: perfumes[place],
+      reason: formatReason(evidence, { language, index, getPerfumeName }),
+      perfume: perfumes[index],
       shelf: SHELVES.find(shelf => history[shelf]?.includes(perfumeId)) ?? null,
     }));
     return { items, createdAt: createdAt.toISOString() };

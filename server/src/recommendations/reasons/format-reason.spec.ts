@@ -1,5 +1,5 @@
 import { LANGUAGES, NOTE_FAMILIES } from '../../../../shared/enums';
-import { wordReason } from './word-reason';
+import { formatReason } from './format-reason';
 
 const POLES = ['fresh', 'warm', 'light', 'deep', 'clean', 'sweet', 'quiet', 'bold'];
 const FAVOURITE_EVIDENCE = [
@@ -19,17 +19,17 @@ const EVIDENCE = [
   { kind: 'notes' },
 ];
 
-const getReason = (grounds, { language = 'en', place = 0, name = 'Shalimar' } = {}) =>
-  wordReason(
+const getReason = (grounds, { language = 'en', index = 0, name = 'Shalimar' } = {}) =>
+  formatReason(
     { noteIds: ['tonka-bean', 'vanilla'], ...grounds },
-    { language, place, nameOf: () => name },
+    { language, index, getPerfumeName: () => name },
   );
 
 test('each kind of evidence has its own whole sentences, which name all that it cites', () => {
   const sentences = new Set();
   for (const evidence of EVIDENCE) {
     for (const setting of LANGUAGES.flatMap(language =>
-      [0, 1].map(place => ({ language, place })),
+      [0, 1].map(index => ({ language, index })),
     )) {
       const sentence = getReason(evidence, setting);
       expect(sentence).toMatch(/^\p{Lu}[^{}]+\.$/u);

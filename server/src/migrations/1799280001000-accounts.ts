@@ -4,9 +4,11 @@ export class Accounts1799280001000 implements MigrationInterface {
   async up(runner: QueryRunner): Promise<void> {
     const modifier = String.raw`[\uFE0F\u20E3\U0001F3FB-\U0001F3FF\U000E0020-\U000E007F]`;
     const character = String.raw`[\U0001F1E6-\U0001F1FF]{2}|.${modifier}{0,8}(?:\u200D.${modifier}{0,2}){0,3}`;
+    const sequencePart = String.raw`[\U0001F1E6-\U0001F1FF\u200D]|${modifier}`;
     await runner.query(`
-      CREATE FUNCTION text_length(text) RETURNS integer
-        IMMUTABLE STRICT PARALLEL SAFE RETURN regexp_count($1, '${character}');
+      -- regexp_count is slow, and differs from char_length only for emoji sequences.
+      CREATE FUNCTION text_length(text) RETURNS integer IMMUTABLE PARALLEL SAFE RETURN
+        CASE WHEN $1 ~ '${sequencePart}' THEN regexp_count($1, '${character}') ELSE char_length($1) END;
 
       -- As JavaScript's toISOString writes it.
       CREATE FUNCTION iso_time(timestamptz) RETURNS text

@@ -34,24 +34,24 @@ test('a keychain that cannot be read opens the app for a guest', async () => {
 });
 
 test('a member is still signed in after a cold start without the server', async () => {
-  const { api, relaunch } = await renderApp({ account });
+  const { api, relaunchApp } = await renderApp({ account });
   await openSettings();
   await waitFor(async () => expect(await storedText()).toContain(account.email));
 
   api.answer({ 'GET /me': lostConnection });
-  await relaunch();
+  await relaunchApp();
   await openSettings();
 
   expect(await screen.findByText(account.email)).toBeVisible();
 });
 
 test('a device whose tokens are refused clears itself and returns to Sign in', async () => {
-  const { api, device, relaunch } = await renderApp({ account });
+  const { api, device, relaunchApp } = await renderApp({ account });
   await openSettings();
   await waitFor(async () => expect(await storedText()).toContain(account.email));
 
   api.answer({ 'GET /me': refusal('unauthorized'), 'POST /auth/refresh': refusal('unauthorized') });
-  await relaunch();
+  await relaunchApp();
 
   expect(await screen.findByText('You’ve been signed out on this device.')).toBeVisible();
   expect(device.keychain).toBeNull();

@@ -32,13 +32,13 @@ export default function Chip({
   icon: Icon,
   trailingIcon: TrailingIcon,
   disabled,
-  'aria-label': spokenLabel = label,
+  'aria-label': accessibilityLabel = label,
 }: ChipProps) {
   const { surface, tone } = selected ? SELECTED : VARIANTS[variant];
   return (
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
-      aria-label={spokenLabel}
+      aria-label={accessibilityLabel}
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}

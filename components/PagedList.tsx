@@ -5,7 +5,7 @@ import { FlatList, type FlatListProps, View } from 'react-native';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useOnline } from '../hooks/useOnline';
 import type { PagedQuery } from '../hooks/usePagedQuery';
-import { type Refresh, usePullToRefresh } from '../hooks/usePullToRefresh';
+import { type RefreshCallback, usePullToRefresh } from '../hooks/usePullToRefresh';
 import { isNotFoundOrForbidden } from '../services/apiError';
 import { errorMessage } from '../utils/errorMessage';
 import Button from './Button';
@@ -26,7 +26,7 @@ interface PagedListProps<Item> extends Pick<
   header?: ReactElement;
   skeleton?: ReactNode;
   /** The queries that `header` renders. Pull to refresh refetches them with `query`. */
-  headerQueries?: { refetch: Refresh }[];
+  headerQueries?: { refetch: RefreshCallback }[];
 }
 
 const Gap = () => <View className="h-3" />;
@@ -54,7 +54,7 @@ export default function PagedList<Item>({
   header,
   skeleton,
   headerQueries = [],
-  ...list
+  ...listProps
 }: PagedListProps<Item>) {
   const isOnline = useOnline();
   const clearance = useBottomClearance();
@@ -97,7 +97,7 @@ export default function PagedList<Item>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[CONTENT, clearance]}
-      {...list}
+      {...listProps}
     />
   );
 }

@@ -3,7 +3,7 @@ import { type Key, type PropsWithChildren, type ReactNode, useRef } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
-import { type Refresh, usePullToRefresh } from '../hooks/usePullToRefresh';
+import { type RefreshCallback, usePullToRefresh } from '../hooks/usePullToRefresh';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 
@@ -16,7 +16,7 @@ interface ScreenProps extends ScreenHeaderProps {
   scroll?: boolean;
   /** A new value remounts the content, which resets its scroll offset. */
   contentKey?: Key;
-  onRefresh?: Refresh;
+  onRefresh?: RefreshCallback;
 }
 
 export default function Screen({

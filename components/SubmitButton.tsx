@@ -5,7 +5,7 @@ import Notice from './Notice';
 import OfflineNotice from './OfflineNotice';
 
 interface SubmitButtonProps {
-  form: { submit(): void; isSubmitting: boolean; failure: string | undefined };
+  form: { submitValues(): void; isSubmitting: boolean; submitError: string | undefined };
   label: string;
 }
 
@@ -14,8 +14,13 @@ export default function SubmitButton({ form, label }: SubmitButtonProps) {
   const isOnline = useOnline();
   return (
     <View className="gap-3">
-      {isOnline ? <Notice tone="danger" message={form.failure} /> : <OfflineNotice />}
-      <Button label={label} busy={form.isSubmitting} disabled={!isOnline} onPress={form.submit} />
+      {isOnline ? <Notice tone="danger" message={form.submitError} /> : <OfflineNotice />}
+      <Button
+        label={label}
+        busy={form.isSubmitting}
+        disabled={!isOnline}
+        onPress={form.submitValues}
+      />
     </View>
   );
 }

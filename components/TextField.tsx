@@ -34,10 +34,10 @@ export default function TextField({
   icon: Icon,
   trailing,
   inputClassName,
-  ...input
+  ...inputProps
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
-  const length = textLength(input.value ?? '');
+  const length = textLength(inputProps.value ?? '');
   const validBorderClass = focused ? 'border-accent' : 'border-rule';
   useAnnouncement(error);
 
@@ -56,12 +56,12 @@ export default function TextField({
           placeholderTextColor={COLORS.quiet}
           cursorColor={COLORS.accent}
           maxFontSizeMultiplier={2}
-          textAlignVertical={input.multiline ? 'top' : 'center'}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           className={clsx('flex-1 py-3.5 pr-4', inputClassName)}
           style={INPUT_TEXT}
-          {...input}
+          {...inputProps}
         />
         {trailing}
       </View>

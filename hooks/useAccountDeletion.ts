@@ -31,10 +31,10 @@ export function useDataExport() {
 }
 
 function useShowReceipt() {
-  const { end } = useServices();
+  const { endSession } = useServices();
   const { setDeletion } = useDeletion();
   return async (request: DeletionRequest, status: DeletionStatus) => {
-    await end('left');
+    await endSession('left');
     setDeletion({ request, status });
   };
 }

@@ -23,9 +23,9 @@ export function useSignIn() {
 
 /** Clears the device even if the server cannot be told. */
 export function useSignOut() {
-  const { api, end } = useServices();
+  const { api, endSession } = useServices();
   return useMutation({
     mutationFn: () => api.post(PATHS.auth.signOut),
-    onSettled: () => end('left'),
+    onSettled: () => endSession('left'),
   });
 }

@@ -4,7 +4,7 @@ import { CACHE_KEYS } from '../services/cacheKeys';
 import { PATHS } from '../services/paths';
 import type { Banner, Perfume } from '../shared/responses/perfumes';
 import { usePagedQuery } from './usePagedQuery';
-import type { Refresh } from './usePullToRefresh';
+import type { RefreshCallback } from './usePullToRefresh';
 
 const SHOWN_ON_HOME = [
   CACHE_KEYS.banners,
@@ -31,7 +31,7 @@ export function useTrending() {
   });
 }
 
-export function useHomeRefresh(): Refresh {
+export function useHomeRefresh(): RefreshCallback {
   const queryClient = useQueryClient();
   return options =>
     Promise.all(

@@ -25,7 +25,7 @@ export function usePayloadForm<Payload extends object, Values extends FormikValu
 }: PayloadFormOptions<Payload, Values>) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const [failure, setFailure] = useState<string>();
+  const [submitError, setSubmitError] = useState<string>();
 
   function getServerFieldErrors(error: unknown): [string, string][] {
     if (!(error instanceof ApiError)) {
@@ -47,18 +47,18 @@ export function usePayloadForm<Payload extends object, Values extends FormikValu
         ]),
       ),
     onSubmit: async (values, { setFieldError }) => {
-      setFailure(undefined);
+      setSubmitError(undefined);
       try {
         await onSubmit(checkPayload(shape, values).payload);
       } catch (error) {
-        const fields = getServerFieldErrors(error);
-        fields.forEach(([field, message]) => setFieldError(field, message));
-        setFailure(fields.length === 0 ? errorMessage(error) : undefined);
+        const fieldErrors = getServerFieldErrors(error);
+        fieldErrors.forEach(([field, message]) => setFieldError(field, message));
+        setSubmitError(fieldErrors.length === 0 ? errorMessage(error) : undefined);
       }
     },
   });
 
-  /** A field shows its error from the first attempt to submit. */
+  /** The error of field `name`, or undefined before the first submission. */
   function getFieldError(name: keyof Values & string): string | undefined {
     const { touched, error } = form.getFieldMeta(name);
     return touched ? error : undefined;
@@ -67,9 +67,9 @@ export function usePayloadForm<Payload extends object, Values extends FormikValu
   return {
     ...form,
     /** The error message of the last submission, unless it belongs to a field. */
-    failure,
+    submitError,
     getFieldError,
-    submit: () => {
+    submitValues: () => {
       // The keyboard's return key calls this even while the submit button is disabled.
       if (isOnline && !form.isSubmitting) {
         void form.submitForm();

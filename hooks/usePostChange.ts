@@ -17,7 +17,7 @@ const CACHE_KEYS_BY_POST_TYPE = {
 
 /** A mutation that adds, changes, hides or removes a review or a comment. */
 export function usePostChange<Change = void>(
-  type: PostType,
+  postType: PostType,
   sendChange: (change: Change) => Promise<unknown>,
 ) {
   const queryClient = useQueryClient();
@@ -25,7 +25,7 @@ export function usePostChange<Change = void>(
     mutationFn: sendChange,
     // Invalidate on error too: the write may have committed although its response was lost.
     onSettled: () =>
-      CACHE_KEYS_BY_POST_TYPE[type].forEach(({ all }) =>
+      CACHE_KEYS_BY_POST_TYPE[postType].forEach(({ all }) =>
         queryClient.invalidateQueries({ queryKey: all }),
       ),
   });

@@ -6,27 +6,30 @@ import { COLORS } from '../theme/colors';
 import { useOnline } from './useOnline';
 
 /** Compatible with a query's `refetch`. */
-export type Refresh = (options?: RefetchOptions) => Promise<unknown>;
+export type RefreshCallback = (options?: RefetchOptions) => Promise<unknown>;
 
 /** Returns a list's `refreshControl`. A background refetch does not show its spinner. */
-export function usePullToRefresh(onRefresh?: Refresh) {
+export function usePullToRefresh(onRefresh?: RefreshCallback) {
   const toast = useToast();
   const isOnline = useOnline();
   const [isRefreshing, setRefreshing] = useState(false);
+  if (!onRefresh) {
+    return undefined;
+  }
+
+  const handleRefresh = async () => {
+    if (isOnline) {
+      setRefreshing(true);
+      await onRefresh({ throwOnError: true }).catch(toast.showError);
+      setRefreshing(false);
+    }
+  };
   return (
-    onRefresh && (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={async () => {
-          if (isOnline) {
-            setRefreshing(true);
-            await onRefresh({ throwOnError: true }).catch(toast.showError);
-            setRefreshing(false);
-          }
-        }}
-        tintColor={COLORS.accent}
-        colors={[COLORS.accent]}
-      />
-    )
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={COLORS.accent}
+      colors={[COLORS.accent]}
+    />
   );
 }

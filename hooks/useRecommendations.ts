@@ -50,7 +50,7 @@ export function useDismissal(dismissed: Recommendation, index: number) {
   const editPicks = useEditPicks();
   const path = PATHS.me.dismissal(dismissed.perfumeId);
 
-  const undo = useMutation({
+  const undoMutation = useMutation({
     scope: IN_TURN,
     mutationFn: async (replacements: Recommendation[]) => {
       await api.delete(path);
@@ -78,7 +78,7 @@ export function useDismissal(dismissed: Recommendation, index: number) {
     },
     onSuccess: replacements =>
       toast.show(t('discovery.picks.dismissed', { name: dismissed.perfume.name }), {
-        onUndo: () => undo.mutate(replacements),
+        onUndo: () => undoMutation.mutate(replacements),
       }),
     onError: toast.showError,
   });

@@ -22,7 +22,7 @@ describe.each([
   ['fr-CA', 'fr', /^1\s100/],
   ['en-US', 'en', /^1,100/],
   ['de-DE', 'en', /^1,100/],
-])('device locale %s', (locale, expectedLanguage, expectedCount) => {
+])('device locale %s', (locale, expectedLanguage, expectedCountPattern) => {
   beforeEach(async () => {
     jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
     await restoreLanguage();
@@ -33,7 +33,7 @@ describe.each([
   });
 
   test(`formats counts in language ${expectedLanguage}`, () => {
-    expect(i18n.t('deletion.comments', { count: 1100 })).toMatch(expectedCount);
+    expect(i18n.t('deletion.comments', { count: 1100 })).toMatch(expectedCountPattern);
   });
 });
 

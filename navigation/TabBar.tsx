@@ -28,20 +28,22 @@ export default function TabBar({ state, descriptors, navigation, insets }: Botto
           const { title, tabBarIcon } = descriptors[route.key].options;
           const focused = index === state.index;
           const tone = focused ? 'inverse' : 'quiet';
+
+          function handleTabPress() {
+            if (focused) {
+              // `useScrollToTop` listens for this event.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            } else {
+              navigation.navigate(route.name, route.params);
+            }
+          }
+
           return (
             <Pressable
               key={route.key}
               role="tab"
               aria-selected={focused}
-              onPress={() =>
-                focused
-                  ? navigation.emit({
-                      type: 'tabPress',
-                      target: route.key,
-                      canPreventDefault: true,
-                    })
-                  : navigation.navigate(route.name, route.params)
-              }
+              onPress={handleTabPress}
               className={clsx(
                 'min-h-12 grow items-center justify-center rounded-full py-1 active:opacity-70',
                 focused ? 'bg-accent' : 'bg-card',

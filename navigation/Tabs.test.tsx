@@ -16,7 +16,7 @@ describe.each([
   async function openTab() {
     const { api } = await renderApp({
       account,
-      answers: { [route]: response, [`GET /users/${account.id}/collection`]: pageOf() },
+      responses: { [route]: response, [`GET /users/${account.id}/collection`]: pageOf() },
     });
     await pressControl(tab, 'tab');
     await screen.findByText(expectedText);

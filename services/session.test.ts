@@ -92,14 +92,14 @@ test.each([
 
 test('nothing that arrives after the end is written back', async () => {
   const refresh = heldAnswer();
-  const { api, storage, end, device, fresh } = signedIn({
+  const { api, storage, endSession, device, fresh } = signedIn({
     tokens: tokensFor(account, Date.now() - HOUR),
     answers: { 'POST /auth/refresh': refresh },
   });
   await storage.setItem('early', account.email);
   const request = api.get('/me');
 
-  await end('left');
+  await endSession('left');
   refresh.release(fresh);
   await storage.setItem('late', account.email);
 

@@ -28,7 +28,7 @@ export type Session = ReturnType<typeof openSession>;
 export function openSession({ apiUrl, device, tokens, onEnd }: SessionOptions) {
   const credentials = new Credentials(device.tokenStore, tokens);
   const api = new ApiClient(createTransport(apiUrl, currentLanguage), credentials, () =>
-    end('refused'),
+    endSession('refused'),
   );
   const storage = new PersonalStorage();
   const queryClient = createQueryClient();
@@ -46,10 +46,10 @@ export function openSession({ apiUrl, device, tokens, onEnd }: SessionOptions) {
     queryClient.clear();
   }
 
-  function end(ending: Ending): Promise<void> {
+  function endSession(ending: Ending): Promise<void> {
     ended ??= eraseLocalData().then(() => onEnd(ending));
     return ended;
   }
 
-  return { api, credentials, storage, queryClient, offlineCache, end };
+  return { api, credentials, storage, queryClient, offlineCache, endSession };
 }

@@ -35,7 +35,7 @@ export default function NicknameForm({ nickname, submitLabel, onSaved }: Nicknam
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitValues}
       />
       {isChanged ? <SubmitButton form={form} label={submitLabel} /> : <OfflineNotice />}
       <DiscardGuard when={isChanged && form.dirty && !form.isSubmitting} />

@@ -45,7 +45,7 @@ test('a provider that throws loses its slot and nothing else', async () => {
 
 test('Search has a slot after every 20 results', async () => {
   const results = Array.from({ length: 45 }, (_, index) => aPerfume({ name: `No. ${index + 1}` }));
-  await renderApp({ adSlot: Provider, answers: { 'GET /perfumes': pageOf(results) } });
+  await renderApp({ adSlot: Provider, responses: { 'GET /perfumes': pageOf(results) } });
   await pressControl('Search', 'tab');
   await screen.findByText('No. 1');
 

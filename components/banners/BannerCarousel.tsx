@@ -17,13 +17,17 @@ interface BannerCarouselProps {
 
 export default function BannerCarousel({ banners, onOpen }: BannerCarouselProps) {
   const { t } = useTranslation();
-  const total = banners.length;
-  const { page, turnTo, swipe, row } = useSwipePager(total);
+  const bannerCount = banners.length;
+  const { page, turnTo, swipe, row } = useSwipePager(bannerCount);
   const getBannerLabel = (index: number) =>
-    t('discovery.banners.position', { title: banners[index].title, number: index + 1, total });
+    t('discovery.banners.position', {
+      title: banners[index].title,
+      number: index + 1,
+      total: bannerCount,
+    });
 
   function showNextBanner() {
-    const nextPage = (page + 1) % total;
+    const nextPage = (page + 1) % bannerCount;
     turnTo(nextPage);
     AccessibilityInfo.announceForAccessibility(getBannerLabel(nextPage));
   }
@@ -52,10 +56,10 @@ export default function BannerCarousel({ banners, onOpen }: BannerCarouselProps)
           </Animated.View>
         </View>
       </GestureDetector>
-      {total > 1 && (
+      {bannerCount > 1 && (
         <View className="absolute right-8 top-1.5">
           <Chip
-            label={`${page + 1}/${total}`}
+            label={`${page + 1}/${bannerCount}`}
             aria-label={t('discovery.banners.next')}
             trailingIcon={ChevronRight}
             onPress={showNextBanner}

@@ -18,7 +18,7 @@ const reportedPost = {
 async function openQueue(responses = {}) {
   const { api } = await renderApp({
     account,
-    answers: { 'GET /admin/reports': pageOf([reportedPost]), ...responses },
+    responses: { 'GET /admin/reports': pageOf([reportedPost]), ...responses },
   });
   await openSettings();
   await pressControl('Admin');

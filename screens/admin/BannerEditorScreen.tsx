@@ -27,14 +27,14 @@ const BLANK: BannerPayload & StoredImage = {
 export default function BannerEditorScreen({ route }: StackScreenProps<'BannerEditor'>) {
   const { t } = useTranslation();
   const { banner } = route.params;
-  const save = useSaveBanner(banner?.id);
+  const saveMutation = useSaveBanner(banner?.id);
   const form = usePayloadForm({
     shape: BannerPayload,
     initialValues: banner ?? BLANK,
-    onSubmit: save.mutateAsync,
+    onSubmit: saveMutation.mutateAsync,
   });
   const { title, imageUrl, filter, active } = form.values;
-  useGoBackWhen(save.isSuccess);
+  useGoBackWhen(saveMutation.isSuccess);
 
   return (
     <Screen title={t(banner ? 'admin.banners.edit' : 'admin.banners.create')}>
@@ -61,11 +61,11 @@ export default function BannerEditorScreen({ route }: StackScreenProps<'BannerEd
       <ToggleRow
         label={t('admin.banners.active')}
         value={active}
-        onChange={shown => form.setFieldValue('active', shown)}
+        onChange={isActive => form.setFieldValue('active', isActive)}
       />
       <InvalidFormHint form={form} />
       <SubmitButton form={form} label={t('common.save')} />
-      <DiscardGuard when={form.dirty && !save.isSuccess} />
+      <DiscardGuard when={form.dirty && !saveMutation.isSuccess} />
     </Screen>
   );
 }

@@ -17,10 +17,10 @@ export default function BannerList() {
   const isOnline = useOnline();
   const query = useAdminBanners();
   const banners = query.data ?? [];
-  const swap = useSwapBanners(banners);
+  const swapMutation = useSwapBanners(banners);
   const getSwapButtonProps = (index: number) => ({
-    disabled: !isOnline || swap.isPending || index < 0 || index >= banners.length - 1,
-    onPress: () => swap.mutateAsync(index).catch(toast.showError),
+    disabled: !isOnline || swapMutation.isPending || index < 0 || index >= banners.length - 1,
+    onPress: () => swapMutation.mutateAsync(index).catch(toast.showError),
   });
 
   return (

@@ -27,7 +27,7 @@ export default function BannerRow({ banner, moveUp, moveDown }: BannerRowProps) 
   const toast = useToast();
   const navigation = useNavigation();
   const isOnline = useOnline();
-  const save = useSaveBanner(banner.id);
+  const saveMutation = useSaveBanner(banner.id);
   const { title, imageUrl, active } = banner;
   return (
     <Card className="gap-1 p-2">
@@ -46,9 +46,11 @@ export default function BannerRow({ banner, moveUp, moveDown }: BannerRowProps) 
           compact
           variant="plain"
           label={t(active ? 'admin.banners.deactivate' : 'admin.banners.activate')}
-          busy={save.isPending}
+          busy={saveMutation.isPending}
           disabled={!isOnline}
-          onPress={() => save.mutateAsync({ ...banner, active: !active }).catch(toast.showError)}
+          onPress={() =>
+            saveMutation.mutateAsync({ ...banner, active: !active }).catch(toast.showError)
+          }
           className="ml-auto shrink"
         />
       </View>

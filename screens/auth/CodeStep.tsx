@@ -43,7 +43,7 @@ export default function CodeStep({ email, onSubmit, onChangeEmail }: CodeStepPro
         autoComplete="one-time-code"
         autoFocus
         inputClassName="tracking-[6px]"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitValues}
       />
       <SubmitButton form={form} label={t('common.signIn')} />
       {resend.isSuccess && <Notice message={t('auth.code.resent')} />}

@@ -35,7 +35,7 @@ export default function EmailStep({ email, onSent }: EmailStepProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitValues}
       />
       <SubmitButton form={form} label={t('auth.email.submit')} />
     </>

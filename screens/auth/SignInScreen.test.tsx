@@ -18,9 +18,9 @@ const signInResponses = {
   'GET /me': account,
 };
 
-async function openSignIn(answers) {
+async function openSignIn(responses) {
   const app = await renderApp({
-    answers: { ...signInResponses, ...answers },
+    responses: { ...signInResponses, ...responses },
   });
   await openSettings();
   await pressControl('Sign in');
@@ -130,7 +130,7 @@ test('offline, no code can be asked for', async () => {
 test('a deferred action uses the member’s data when the keychain write fails', async () => {
   const perfume = aPerfume();
   const { device } = await renderApp({
-    answers: {
+    responses: {
       ...signInResponses,
       'GET /perfumes/trending': pageOf([perfume]),
       [`GET /perfumes/${perfume.id}`]: ({ headers }) => ({

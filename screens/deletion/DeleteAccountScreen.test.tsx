@@ -19,14 +19,14 @@ const account = anAccount({
 const purgeBy = '2027-01-21T12:00:00';
 const erased = { state: 'erased', purgeBy };
 
-async function openDeletion(answers, member = account) {
+async function openDeletion(responses, member = account) {
   const app = await renderApp({
     account: member,
-    answers: {
+    responses: {
       'GET /me/deletion-preview': { shelved: 24, follows: 1, reviews: 6, comments: 1100, purgeBy },
       'GET /me/export': { account },
       'DELETE /me': erased,
-      ...answers,
+      ...responses,
     },
   });
   await openSettings();
@@ -130,11 +130,11 @@ test('a deletion that the server has yet to finish is under way, not failed', as
 });
 
 test('an app that is killed while it waits finds out at the next launch', async () => {
-  const { device, relaunch, answerCheck } = await openDeletion({ 'DELETE /me': heldAnswer() });
+  const { device, relaunchApp, answerCheck } = await openDeletion({ 'DELETE /me': heldAnswer() });
   await confirm();
 
   answerCheck(lostConnection);
-  await relaunch();
+  await relaunchApp();
   expect(await screen.findByText(/couldn’t reach Scentiform/)).toBeVisible();
   expect(device.keychain).not.toBeNull();
 
@@ -168,11 +168,11 @@ test('a retry whose answer is lost too is checked again', async () => {
 });
 
 test('a member whose deletion failed can keep their account', async () => {
-  const { relaunch } = await openDeletion({ 'DELETE /me': refusal('unavailable') });
+  const { relaunchApp } = await openDeletion({ 'DELETE /me': refusal('unavailable') });
   await confirm();
 
   await pressControl('Keep my account');
-  await relaunch();
+  await relaunchApp();
   await openSettings();
 
   expect(await screen.findByText(account.email)).toBeVisible();

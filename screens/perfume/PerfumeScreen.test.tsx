@@ -9,7 +9,7 @@ import { FAMILY_COLORS } from '../../theme/colors';
 async function showOnHome(fields) {
   const perfume = aPerfume(fields);
   await renderApp({
-    answers: {
+    responses: {
       'GET /perfumes/trending': pageOf([perfume]),
       [`GET /perfumes/${perfume.id}`]: perfume,
     },

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { anAccount } from '../../test/app/members';
 import { aPerfume } from '../../test/app/perfumes';
 import {
+  advanceTimers,
   pressControl,
   pullToRefresh,
   renderApp,
@@ -35,7 +36,7 @@ const pressFirst = (role, name) => act(async () => fireEvent.press(first(role, n
 async function openPicks() {
   const { api } = await renderApp({
     account: anAccount({ scentCode: 'WDSQ' }),
-    answers: {
+    responses: {
       ...picking(iris, rose),
       [`GET /perfumes/${iris.id}`]: iris,
       [`PUT /collection/${iris.id}`]: null,
@@ -68,10 +69,10 @@ test('a discontinued pick carries its badge', async () => {
 });
 
 test.each([
-  ['the button is pressed', () => pressControl('Refresh')],
-  ['it is pulled', pullToRefresh],
+  ['Refresh is pressed', () => pressControl('Refresh')],
+  ['a pull to refresh', pullToRefresh],
   [
-    'it is reopened',
+    'the tab is reopened',
     () => pressControl('Search', 'tab').then(() => pressControl('For you', 'tab')),
   ],
 ])('shelving a pick does not change the list until %s', async (_, refreshPicks) => {
@@ -85,10 +86,18 @@ test.each([
   await screen.findByRole('button', { name: 'Refresh', disabled: false });
 
   expect(shownPicks()).toEqual(['Iris', 'Rose']);
-  expect(first('checkbox', 'Wishlist')).toBeChecked();
 
   await refreshPicks();
   await expectPicks('Fig', 'Oud');
+});
+
+test('shelving a pick checks its Wishlist chip', async () => {
+  await openPicks();
+
+  await pressFirst('checkbox', 'Wishlist');
+  await advanceTimers(100);
+
+  expect(first('checkbox', 'Wishlist')).toBeChecked();
 });
 
 test('"Not for me" replaces that pick alone, and undo puts it back', async () => {

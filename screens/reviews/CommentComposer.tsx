@@ -38,24 +38,24 @@ export default function CommentComposer({
 }: CommentComposerProps) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const send = useSendComment();
+  const sendMutation = useSendComment();
   const form = usePayloadForm({
     shape: CommentPayload,
     initialValues: { reviewId, text: '' },
     onSubmit: async (comment): Promise<void> => {
-      await send.mutateAsync({ ...comment, parentId: replyingTo?.id });
+      await sendMutation.mutateAsync({ ...comment, parentId: replyingTo?.id });
       form.resetForm();
       onSent();
     },
   });
-  const submit = useMembersOnly(form.submit);
+  const submitComment = useMembersOnly(form.submitValues);
 
   if (isReviewUnavailable && !form.dirty) {
     return null;
   }
   return (
     <>
-      {isOnline ? <Notice tone="danger" message={form.failure} /> : <OfflineNotice />}
+      {isOnline ? <Notice tone="danger" message={form.submitError} /> : <OfflineNotice />}
       {replyingTo && (
         <View className="-my-3 flex-row items-center">
           <StyledText variant="label" tone="accent" numberOfLines={1} className="flex-1">
@@ -86,7 +86,7 @@ export default function CommentComposer({
             label={t('community.comment.send')}
             busy={form.isSubmitting}
             disabled={!isOnline || !form.dirty || isReviewUnavailable}
-            onPress={submit}
+            onPress={submitComment}
           />
         }
       />

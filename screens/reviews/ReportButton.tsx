@@ -16,14 +16,14 @@ export default function ReportButton(target: PostTarget) {
   const { t } = useTranslation();
   const toast = useToast();
   const isOnline = useOnline();
-  const send = useSendReport(target);
+  const sendMutation = useSendReport(target);
   const [isOpen, setOpen] = useState(false);
-  const open = useMembersOnly(() => setOpen(true));
+  const openSheet = useMembersOnly(() => setOpen(true));
   const form = usePayloadForm({
     shape: ReportPayload,
     initialValues: { ...target, reason: '' },
     onSubmit: async (report): Promise<void> => {
-      await send.mutateAsync(report);
+      await sendMutation.mutateAsync(report);
       setOpen(false);
       form.resetForm();
       toast.show(t('community.report.sent'));
@@ -35,7 +35,7 @@ export default function ReportButton(target: PostTarget) {
         variant="plain"
         label={t('community.report.action')}
         disabled={!isOnline}
-        onPress={open}
+        onPress={openSheet}
       />
       <BottomSheet
         visible={isOpen}

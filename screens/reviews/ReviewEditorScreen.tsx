@@ -7,7 +7,7 @@ import ReviewForm from './ReviewForm';
 
 function StoredReviewForm({ reviewId }: { reviewId: string }) {
   const query = useReview(reviewId);
-  // Formik reads `initialValues` once, so the form must not mount with cached data.
+  // Formik reads `initialValues` once, so the form mounts only after the refetch has settled.
   const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
     <QueryView query={{ ...query, data }}>

@@ -26,14 +26,14 @@ const BLANK: Pick<Review, keyof ReviewPayload> = {
 export default function ReviewForm({ perfumeId, review }: { perfumeId: string; review?: Review }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const save = useSaveReview(perfumeId, review?.id);
+  const saveMutation = useSaveReview(perfumeId, review?.id);
   const removal = useReviewRemoval();
-  useGoBackWhen(save.isSuccess);
+  useGoBackWhen(saveMutation.isSuccess);
   const form = usePayloadForm({
     shape: ReviewPayload,
     initialValues: review ?? BLANK,
     onSubmit: async payload => {
-      await save.mutateAsync(payload);
+      await saveMutation.mutateAsync(payload);
       toast.show(t('community.review.saved'));
     },
   });
@@ -58,7 +58,7 @@ export default function ReviewForm({ perfumeId, review }: { perfumeId: string; r
           key={quality}
           quality={quality}
           value={form.values[quality]}
-          onChange={mark => form.setFieldValue(quality, mark)}
+          onChange={score => form.setFieldValue(quality, score)}
         />
       ))}
       <InvalidFormHint form={form} />
@@ -70,7 +70,7 @@ export default function ReviewForm({ perfumeId, review }: { perfumeId: string; r
           onDelete={() => removal.remove(review.id)}
         />
       )}
-      <DiscardGuard when={form.dirty && !save.isSuccess && !removal.busy} />
+      <DiscardGuard when={form.dirty && !saveMutation.isSuccess && !removal.busy} />
     </>
   );
 }

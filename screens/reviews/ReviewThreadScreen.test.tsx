@@ -39,15 +39,15 @@ async function openThread() {
   await pressControl(/Add a comment/);
 }
 
-async function renderThread(answers = {}) {
+async function renderThread(responses = {}) {
   const app = await renderApp({
     account,
-    answers: {
+    responses: {
       [`GET /users/${account.id}`]: createProfile(account),
       [`GET /users/${account.id}/reviews`]: pageOf([review]),
       [`GET /reviews/${review.id}`]: review,
       [`GET /reviews/${review.id}/comments`]: pageOf(),
-      ...answers,
+      ...responses,
     },
   });
   await openThread();
@@ -122,10 +122,10 @@ test('offline, every write is disabled with a notice, and none is sent on reconn
 });
 
 test('a viewed thread is shown from the cache after an offline cold start', async () => {
-  const { relaunch } = await renderThread(commentResponses);
+  const { relaunchApp } = await renderThread(commentResponses);
   await waitFor(async () => expect(await storedText()).toContain('Agreed.'));
 
-  await relaunch();
+  await relaunchApp();
   await setConnected(false);
   await openThread();
 

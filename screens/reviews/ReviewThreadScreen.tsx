@@ -23,12 +23,12 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
   const { reviewId } = route.params;
   const review = useReview(reviewId);
   const comments = useComments(reviewId);
-  const input = useRef<TextInput>(null);
+  const inputRef = useRef<TextInput>(null);
   const [replyingTo, setReplyingTo] = useState<Comment | null>(null);
 
   function startReply(comment: Comment) {
     setReplyingTo(comment);
-    input.current?.focus();
+    inputRef.current?.focus();
   }
 
   function finishComment() {
@@ -44,7 +44,7 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
       footer={
         review.data && (
           <CommentComposer
-            ref={input}
+            ref={inputRef}
             reviewId={reviewId}
             isReviewUnavailable={isNotFoundOrForbidden(review.error)}
             replyingTo={replyingTo}
@@ -55,7 +55,7 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
       }
     >
       <QueryView query={review} skeleton={<Skeleton count={3} className="mx-5 h-28" />}>
-        {shown => (
+        {loadedReview => (
           <PagedList
             query={comments}
             headerQueries={[review]}
@@ -64,7 +64,7 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
             empty={<StyledText tone="quiet">{t('community.comment.none')}</StyledText>}
             header={
               <>
-                <ThreadReview review={shown} />
+                <ThreadReview review={loadedReview} />
                 <SectionHeader title={t('community.comment.heading')} className="pb-3 pt-5" />
               </>
             }

@@ -6,7 +6,7 @@ import { heldAnswer, lostConnection, pageOf } from '../../test/app/scriptedApi';
 const finding = name => pageOf([aPerfume({ name })]);
 
 async function openSearch(results = finding('Everything')) {
-  const { api } = await renderApp({ answers: { 'GET /perfumes': results } });
+  const { api } = await renderApp({ responses: { 'GET /perfumes': results } });
   await pressControl('Search', 'tab');
   return api;
 }

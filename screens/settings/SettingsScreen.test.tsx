@@ -45,7 +45,7 @@ test('refused photo access uploads nothing and says why', async () => {
 });
 
 test('a failed upload says why', async () => {
-  await inSettings({ answers: { 'POST /me/avatar': refusal('invalid_image') } });
+  await inSettings({ responses: { 'POST /me/avatar': refusal('invalid_image') } });
 
   await pressControl('Change photo');
 
@@ -53,12 +53,12 @@ test('a failed upload says why', async () => {
 });
 
 test('a guest’s choice of language holds after a restart', async () => {
-  const { relaunch } = await inSettings({ account: undefined });
+  const { relaunchApp } = await inSettings({ account: undefined });
 
   await act(async () => fireEvent(screen.getByLabelText('Language'), 'valueChange', 'fr'));
   expect(await screen.findByText('Réglages')).toBeVisible();
 
-  await relaunch();
+  await relaunchApp();
   expect(screen.getByRole('tab', { name: 'Accueil' })).toBeVisible();
 });
 
@@ -75,7 +75,7 @@ test.each([
   ['answers', null],
   ['cannot be reached', lostConnection],
 ])('signing out clears the device when the server %s', async (_case, answer) => {
-  const { api, device } = await inSettings({ answers: { 'POST /auth/signout': answer } });
+  const { api, device } = await inSettings({ responses: { 'POST /auth/signout': answer } });
   await waitFor(async () => expect(await storedText()).toContain(account.id));
 
   await pressControl('Sign out');
@@ -88,15 +88,15 @@ test.each([
 });
 
 test('a sign-out persists across a relaunch when the keychain could not be cleared', async () => {
-  const { device, relaunch } = await inSettings({
-    answers: { 'POST /auth/signout': lostConnection },
+  const { device, relaunchApp } = await inSettings({
+    responses: { 'POST /auth/signout': lostConnection },
   });
   jest.spyOn(device.tokenStore, 'clear').mockRejectedValueOnce(new Error('Keystore error'));
   await pressControl('Sign out');
   await pressControl('Yes, sign out');
   await screen.findByRole('tab', { name: 'Home', selected: true });
 
-  await relaunch();
+  await relaunchApp();
 
   expect(device.keychain).toBeNull();
 });
@@ -111,7 +111,7 @@ test('Android’s back button asks before discarding a changed nickname', async 
 });
 
 test('a toast dismisses the keyboard', async () => {
-  await inSettings({ answers: { 'POST /me/avatar': lostConnection } });
+  await inSettings({ responses: { 'POST /me/avatar': lostConnection } });
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
   await pressControl('Change photo');

@@ -35,7 +35,7 @@ async function openTest() {
 }
 
 async function inTest(options) {
-  const app = await renderApp({ account, answers: { 'POST /tests': result }, ...options });
+  const app = await renderApp({ account, responses: { 'POST /tests': result }, ...options });
   await openTest();
   return {
     ...app,
@@ -81,13 +81,13 @@ test('Back shows the earlier answer, and a changed one is what is sent', async (
 });
 
 test('the test resumes at the first unanswered question, also after going back', async () => {
-  const { relaunch, sent } = await inTest();
+  const { relaunchApp, sent } = await inTest();
   await answer('ABA');
   await pressControl('Back');
   await pressControl('Back');
   await answer('A');
 
-  await relaunch();
+  await relaunchApp();
   await openTest();
 
   expect(screen.getByText('4 of 16')).toBeVisible();
@@ -117,13 +117,13 @@ test('another member on the same device does not inherit a draft', async () => {
 });
 
 test('a failed submit says why, and keeps the draft until one succeeds', async () => {
-  const { api, relaunch, sent } = await inTest({ answers: { 'POST /tests': lostConnection } });
+  const { api, relaunchApp, sent } = await inTest({ responses: { 'POST /tests': lostConnection } });
   await answer('AB'.repeat(8));
   expect(await screen.findByText(/Check your connection/)).toBeVisible();
   expect(await storedText()).toContain('testDraft');
 
   api.answer({ 'POST /tests': result });
-  await relaunch();
+  await relaunchApp();
   await openTest();
   await pressControl('Reveal my card');
 

@@ -9,13 +9,13 @@ import { memoryDevice } from './memoryDevice';
 import { API_URL, pageOf, refusal, scriptApi } from './scriptedApi';
 
 /** Launches the real app against a scripted API: for a guest, or signed in to `account`. */
-export async function renderApp({ account, answers, device = memoryDevice(), adSlot } = {}) {
+export async function renderApp({ account, responses, device = memoryDevice(), adSlot } = {}) {
   const api = scriptApi({
     'GET /me': account,
     'GET /banners': pageOf(),
     'GET /perfumes/trending': pageOf(),
     'GET /me/recommendations': refusal('test_required'),
-    ...answers,
+    ...responses,
   });
   await AsyncStorage.setItem(DEVICE_KEYS.language, 'en');
   if (account) {
@@ -33,7 +33,7 @@ export async function renderApp({ account, answers, device = memoryDevice(), adS
   return {
     api,
     device,
-    async relaunch() {
+    async relaunchApp() {
       screen.unmount();
       // Simulates process exit: a throttled cache write must not run during the next launch.
       jest.clearAllTimers();

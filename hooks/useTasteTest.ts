@@ -72,9 +72,9 @@ export function useTasteTest(draft: TestDraft, onFinish: () => void) {
     isLocked,
     answer,
     submission: {
-      submit: () => mutate({ answers: draft.answers }),
+      submitValues: () => mutate({ answers: draft.answers }),
       isSubmitting,
-      failure: error ? errorMessage(error) : undefined,
+      submitError: error ? errorMessage(error) : undefined,
     },
   };
 }

@@ -6,7 +6,6 @@ import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useOnline } from '../hooks/useOnline';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { type RefreshCallback, usePullToRefresh } from '../hooks/usePullToRefresh';
-import { isNotFoundOrForbidden } from '../services/apiError';
 import { errorMessage } from '../utils/errorMessage';
 import Button from './Button';
 import Notice from './Notice';
@@ -63,9 +62,8 @@ export default function PagedList<Item>({
   );
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
-  const loadedItems = isNotFoundOrForbidden(query.error) ? [] : query.data;
   // Deduplicate by key: an insert between two page requests makes the pages overlap.
-  const items = [...new Map(loadedItems?.map(item => [keyExtractor(item), item])).values()];
+  const items = [...new Map(query.data?.map(item => [keyExtractor(item), item])).values()];
 
   async function loadNextPage() {
     if (query.isRefetching) {

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../hooks/useOnline';
-import { failedWith, isNotFoundOrForbidden } from '../services/apiError';
+import { failedWith } from '../services/apiError';
 import { errorMessage } from '../utils/errorMessage';
 import CompactEmptyState from './CompactEmptyState';
 import EmptyState from './EmptyState';
@@ -36,7 +36,7 @@ export default function QueryView<Data>({
   const { data, error, refetch } = query;
   const Fallback = compact ? CompactEmptyState : EmptyState;
 
-  if (data !== undefined && !isNotFoundOrForbidden(error)) {
+  if (data !== undefined) {
     return children(data);
   }
   if (!isOnline) {

@@ -15,8 +15,3 @@ export class ApiError extends Error {
 export function failedWith(error: unknown, code: FailureCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
-
-/** After a 404 or 403, the cached copy of the resource must not be rendered or persisted. */
-export function isNotFoundOrForbidden(error: unknown): boolean {
-  return failedWith(error, 'not_found') || failedWith(error, 'forbidden');
-}

@@ -6,7 +6,6 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { DAY } from '../shared/durations';
 import { PURGE_DELAY_DAYS } from '../shared/limits';
-import { isNotFoundOrForbidden } from './apiError';
 import type { CACHE_KEYS } from './cacheKeys';
 import type { PersonalStorage } from './storage';
 
@@ -88,9 +87,7 @@ export function createPersistOptions(
     maxAge: CACHE_LIFETIME,
     dehydrateOptions: {
       shouldDehydrateQuery: query =>
-        query.state.data !== undefined &&
-        !isNotFoundOrForbidden(query.state.error) &&
-        isOneOf(PERSISTED_KINDS, query),
+        query.state.data !== undefined && isOneOf(PERSISTED_KINDS, query),
     },
   };
 }

@@ -1,11 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { SECOND } from '../shared/durations';
+import { failedWith } from './apiError';
 import { CACHE_LIFETIME } from './offlineCache';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, query) => {
+        // A failed query keeps its data, which must not be rendered or persisted after a 404 or 403.
+        if (failedWith(error, 'not_found') || failedWith(error, 'forbidden')) {
+          query.setState({ data: undefined });
+        }
+      },
+    }),
     defaultOptions: {
       queries: { staleTime: 30 * SECOND, gcTime: CACHE_LIFETIME, retry: false },
       // Otherwise a write made offline is paused, and replayed later.

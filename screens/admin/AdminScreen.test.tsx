@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { anAccount } from '../../test/app/members';
-import { openSettings, pressControl, renderApp } from '../../test/app/renderApp';
-import { heldAnswer, pageOf, refusal } from '../../test/app/scriptedApi';
+import {
+  advanceTimers,
+  openSettings,
+  pressControl,
+  pullToRefresh,
+  renderApp,
+} from '../../test/app/renderApp';
+import { heldAnswer, lostConnection, pageOf, refusal } from '../../test/app/scriptedApi';
 
 const account = anAccount({ role: 'moderator' });
 const reportedPost = {
@@ -34,6 +40,18 @@ test('a 403 hides the cached report queue', async () => {
 
   expect(await screen.findByText('This didn’t load')).toBeVisible();
   expect(screen.queryByText(reportedPost.text)).toBeNull();
+});
+
+test('the cached report queue stays hidden when a network error follows a 403', async () => {
+  const api = await openQueue();
+  api.answer({ 'GET /admin/reports': refusal('forbidden') });
+  await pullToRefresh();
+
+  api.answer({ 'GET /admin/reports': lostConnection });
+  await pressControl('Try again');
+  await advanceTimers(100);
+
+  expect(screen.queryByText(reportedPost.text)).not.toBeOnTheScreen();
 });
 
 test('a hide request that fails after its screen unmounts shows an error', async () => {

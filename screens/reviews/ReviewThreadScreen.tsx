@@ -11,7 +11,6 @@ import { useToast } from '../../contexts/ToastContext';
 import { useComments } from '../../hooks/useComments';
 import { useReview } from '../../hooks/useReviews';
 import type { StackScreenProps } from '../../navigation/types';
-import { isNotFoundOrForbidden } from '../../services/apiError';
 import type { Comment } from '../../shared/responses/community';
 import CommentCard from './CommentCard';
 import CommentComposer from './CommentComposer';
@@ -25,6 +24,8 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
   const comments = useComments(reviewId);
   const inputRef = useRef<TextInput>(null);
   const [replyingTo, setReplyingTo] = useState<Comment | null>(null);
+  // Stays true when a 404 or 403 clears `review.data`, so the composer keeps its text.
+  const hasLoadedReview = review.dataUpdatedAt > 0;
 
   function startReply(comment: Comment) {
     setReplyingTo(comment);
@@ -42,11 +43,11 @@ export default function ReviewThreadScreen({ route }: StackScreenProps<'ReviewTh
       title={t('community.review.title')}
       scroll={false}
       footer={
-        review.data && (
+        hasLoadedReview && (
           <CommentComposer
             ref={inputRef}
             reviewId={reviewId}
-            isReviewUnavailable={isNotFoundOrForbidden(review.error)}
+            isReviewUnavailable={review.data === undefined}
             replyingTo={replyingTo}
             onCancelReply={() => setReplyingTo(null)}
             onSent={finishComment}

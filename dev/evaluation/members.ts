@@ -26,7 +26,7 @@ function evaluateSplit(perfumes: CataloguePerfume[], { cases, members }: Split) 
     const taste = buildTaste(model, member);
     const countHit = (ids: string[]) =>
       Number(ids.slice(0, RECOMMENDATION_COUNT).includes(perfumeId));
-    const countHits = (excluded: Set<number>): Hits => ({
+    const countHitsByMethod = (excluded: Set<number>): Hits => ({
       ours: countHit(findNearestPerfumes(model, { ...taste, excluded })),
       tfIdf: countHit(rankByTfIdf(getLikedIds(member), excluded)),
       itemKnn: countHit(rankByItemKnn(getRatedIds(member), excluded)),
@@ -35,8 +35,8 @@ function evaluateSplit(perfumes: CataloguePerfume[], { cases, members }: Split) 
     const isNewBrand = knownBrandPerfumes.every(perfume => model.ids[perfume] !== perfumeId);
     const served = pickPerfumes(model, taste, findNearestPerfumes(model, taste));
     return {
-      anyBrand: countHits(taste.excluded),
-      newBrand: isNewBrand ? countHits(new Set(knownBrandPerfumes)) : null,
+      anyBrand: countHitsByMethod(taste.excluded),
+      newBrand: isNewBrand ? countHitsByMethod(new Set(knownBrandPerfumes)) : null,
       served: countHit(served.map(pick => pick.perfumeId)),
     };
   });

@@ -27,9 +27,9 @@ const KNN_SHRINKAGE = 10;
 const buildRow = (catalogue: Catalogue, ids: string[], value = 1): Row =>
   new Map(positionsOf(catalogue, ids).map(perfume => [perfume, value]));
 
-function createPeer(catalogue: Catalogue, createScorer: (given: Row) => Scorer): Peer {
-  return (givenIds, excluded) => {
-    const scorer = createScorer(buildRow(catalogue, givenIds));
+function createPeer(catalogue: Catalogue, createScorer: (seedRow: Row) => Scorer): Peer {
+  return (seedIds, excluded) => {
+    const scorer = createScorer(buildRow(catalogue, seedIds));
     return searchPerfumes(catalogue, [[1, scorer]], excluded, RECOMMENDATION_COUNT).map(
       perfume => catalogue.ids[perfume],
     );
@@ -49,7 +49,9 @@ export function createTfIdfPeer(catalogue: Catalogue, perfumes: CataloguePerfume
   );
   const byPerfume = mapRows(transpose(idfWeights), unitRow);
   const byTerm = transpose(byPerfume);
-  return createPeer(catalogue, given => createPostingsScorer(byTerm, sumRows(byPerfume, given)));
+  return createPeer(catalogue, seedRow =>
+    createPostingsScorer(byTerm, sumRows(byPerfume, seedRow)),
+  );
 }
 
 /**
@@ -67,7 +69,7 @@ export function createItemKnnPeer(catalogue: Catalogue, ratedIdsByMember: string
       (sharedCount, other) => sharedCount / (norms[perfume] * norms[other] + KNN_SHRINKAGE),
     ),
   );
-  return createPeer(catalogue, given => forSome(sumRows(similarities, given)));
+  return createPeer(catalogue, seedRow => forSome(sumRows(similarities, seedRow)));
 }
 
 /** All perfumes of the same brands as these. */

@@ -1,6 +1,6 @@
-import { join } from 'node:path';
 import fc from 'fast-check';
 import { readPerfumes } from '../../dev/evaluation/files';
+import { STARTER_CATALOGUE } from '../../dev/seed/starter-catalogue';
 import { NOTES } from '../../server/src/catalogue/notes/resolve-note';
 import { findNearestPerfumes } from '../../server/src/model/nearest';
 import { pickPerfumes } from '../../server/src/model/pick';
@@ -13,7 +13,7 @@ const SIGNALS = 'owned wishlist tried viewed dismissed rated1 rated2 rated3 rate
 
 /** The starter catalogue, where a perfume's id is "Brand: Name". */
 export async function readStarterPerfumes() {
-  const perfumes = await readPerfumes(join(__dirname, '../../dev/seed/starter-catalogue.csv'));
+  const perfumes = await readPerfumes(STARTER_CATALOGUE);
   return perfumes.map(perfume => ({ ...perfume, id: `${perfume.brand}: ${perfume.name}` }));
 }
 

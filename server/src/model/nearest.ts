@@ -7,7 +7,7 @@ import { type Taste, weighNotes } from './taste';
 
 const CANDIDATE_COUNT = 50;
 
-function limitPerBrand({ brands }: Model, perfumes: number[]): number[] {
+function applyBrandLimit({ brands }: Model, perfumes: number[]): number[] {
   const brandCounts: Row = new Map();
   return perfumes.filter(perfume => {
     const brandCount = brandCounts.get(brands[perfume]) ?? 0;
@@ -30,7 +30,7 @@ export function findNearestPerfumes(model: Model, taste: Taste): string[] {
     })),
   );
   const perfumes = rankBy(results, ({ priority }) => priority).map(({ perfume }) => perfume);
-  return limitPerBrand(model, [...new Set(perfumes)])
+  return applyBrandLimit(model, [...new Set(perfumes)])
     .slice(0, CANDIDATE_COUNT)
     .map(perfume => model.ids[perfume]);
 }

@@ -20,6 +20,8 @@ const COMPARED_FAVOURITE_COUNT = 5;
 const MAIN_NOTE_COUNT = 2;
 /** Subtracted from a note's weight for each earlier reason in the set that names it. */
 const MENTION_PENALTY = 0.2;
+/** The strength of a `notes` reason, which only lists notes and so ranks below the other kinds. */
+const FALLBACK_STRENGTH = -2;
 
 /** Evidence that raised a perfume's score, with its explanatory strength, from about 0 to 1. */
 export interface ReasonCandidate {
@@ -121,10 +123,15 @@ function* generateFavouriteCandidates(
 }
 
 /** The notes of `perfume`, by their weight in `taste` plus their weight in the perfume itself. */
-function rankNotes(model: Model, taste: Taste, perfume: number, earlier: Evidence[]): number[] {
+function rankNotes(
+  model: Model,
+  taste: Taste,
+  perfume: number,
+  earlierReasons: Evidence[],
+): number[] {
   const tasteWeights = weighNotes(model, taste, perfume);
   const countMentions = (note: number) =>
-    earlier.filter(({ noteIds }) => noteIds.includes(model.notes.terms[note])).length;
+    earlierReasons.filter(({ noteIds }) => noteIds.includes(model.notes.terms[note])).length;
   return rankBy(
     rowOf(model.notes.byPerfume, perfume),
     ([note, weight]) =>
@@ -132,14 +139,14 @@ function rankNotes(model: Model, taste: Taste, perfume: number, earlier: Evidenc
   ).map(([note]) => note);
 }
 
-/** All true reasons for recommending `perfume`, given the `earlier` reasons of its set. */
+/** All true reasons for recommending `perfume`, given the `earlierReasons` of its set. */
 export function listReasonCandidates(
   model: Model,
   taste: Taste,
   perfume: number,
-  earlier: Evidence[],
+  earlierReasons: Evidence[],
 ): ReasonCandidate[] {
-  const notes = rankNotes(model, taste, perfume, earlier);
+  const notes = rankNotes(model, taste, perfume, earlierReasons);
   const context: PickContext = {
     model,
     taste,
@@ -157,7 +164,7 @@ export function listReasonCandidates(
     ...favourites
       .slice(0, COMPARED_FAVOURITE_COUNT)
       .flatMap(other => [...generateFavouriteCandidates(context, other)]),
-    { evidence: { kind: 'notes', noteIds: context.selectNoteIds() }, strength: -2 },
+    { evidence: { kind: 'notes', noteIds: context.selectNoteIds() }, strength: FALLBACK_STRENGTH },
   ];
   return candidates.filter(({ evidence }) => evidence.noteIds.length > 0);
 }

@@ -19,9 +19,9 @@ beforeAll(async () => {
 
 const findPerfume = id => perfumes.find(perfume => perfume.id === id);
 const did = ({ history }, id, ...signals) => signals.some(signal => history[signal]?.includes(id));
-const hasLiked = (someone, id) =>
-  did(someone, id, 'owned', 'wishlist', 'rated4', 'rated5') &&
-  !did(someone, id, 'dismissed', 'rated1', 'rated2', 'rated3');
+const hasLiked = (sampleMember, id) =>
+  did(sampleMember, id, 'owned', 'wishlist', 'rated4', 'rated5') &&
+  !did(sampleMember, id, 'dismissed', 'rated1', 'rated2', 'rated3');
 
 const ASSERTIONS_BY_KIND = {
   answer({ pole }, perfume, { axisScores }) {

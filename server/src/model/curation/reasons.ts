@@ -23,14 +23,17 @@ function echo(one: Evidence, other: Evidence): number {
   return one.noteIds.join() === other.noteIds.join() ? ECHO.sentence : ECHO.subject;
 }
 
-/** The strongest of `candidates`, after a penalty for repeating the reasons in `given`. */
-export function chooseEvidence(candidates: ReasonCandidate[], given: Evidence[]): Evidence {
+/** The strongest of `candidates`, after a penalty for repeating `earlierReasons`. */
+export function chooseEvidence(
+  candidates: ReasonCandidate[],
+  earlierReasons: Evidence[],
+): Evidence {
   const [best] = rankBy(
     candidates,
     ({ evidence, strength }) =>
       strength +
       PER_NOTE_NAMED * evidence.noteIds.length -
-      sum(given.map(other => echo(evidence, other))),
+      sum(earlierReasons.map(other => echo(evidence, other))),
   );
   return best.evidence;
 }

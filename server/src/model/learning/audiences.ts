@@ -1,5 +1,5 @@
 import { blend, type Embedding, emptyEmbedding, vectorOf } from '../math/embedding';
-import { factorise } from '../math/factorise';
+import { factoriseMatrix } from '../math/factorise';
 import { range } from '../math/numbers';
 import {
   buildSparse,
@@ -14,43 +14,43 @@ import type { Catalogue } from '../model';
 import { QUORUM } from './voices';
 
 const SIZE = 16;
-const BRAND_SAY = 0.4;
+const BRAND_ROW_WEIGHT = 0.4;
 const BRAND_BLEND_WEIGHT = 0.4;
-const BREADTH_DISCOUNT = 0.4;
+const TRIED_COUNT_EXPONENT = 0.4;
 const MEMBER_COUNT_SMOOTHING = 10;
 
-/** Embeds perfumes and brands by who chooses them. A seldom chosen perfume leans on its brand. */
+/** Embeds each perfume by the members who tried it, blended with its brand's embedding. */
 export function learnAudiences(
   { brands }: Catalogue,
   perfumesTried: Sparse,
   brandsTried: Sparse,
 ): Embedding {
   const [byPerfume, byBrand] = [perfumesTried, brandsTried].map(transpose);
-  const evenOut = (members: Row, say: number) =>
+  const normaliseRow = (members: Row, rowWeight: number) =>
     mapRow(members, (value, member) => {
-      const breadth = rowSize(perfumesTried, member);
-      const isTelling = members.size >= QUORUM && breadth > 1;
-      return isTelling
-        ? (say * value) /
-            (breadth + 1) ** BREADTH_DISCOUNT /
+      const triedCount = rowSize(perfumesTried, member);
+      const isInformative = members.size >= QUORUM && triedCount > 1;
+      return isInformative
+        ? (rowWeight * value) /
+            (triedCount + 1) ** TRIED_COUNT_EXPONENT /
             Math.sqrt(members.size + MEMBER_COUNT_SMOOTHING)
         : 0;
     });
-  const perfumesThenBrands = buildSparse(
+  const stackedMatrix = buildSparse(
     range(brands.length + byBrand.height),
     perfumesTried.height,
     row =>
       row < brands.length
-        ? evenOut(rowOf(byPerfume, row), 1)
-        : evenOut(rowOf(byBrand, row - brands.length), BRAND_SAY),
+        ? normaliseRow(rowOf(byPerfume, row), 1)
+        : normaliseRow(rowOf(byBrand, row - brands.length), BRAND_ROW_WEIGHT),
   );
 
-  const factors = factorise(perfumesThenBrands, SIZE);
+  const factors = factoriseMatrix(stackedMatrix, SIZE);
   const audiences = emptyEmbedding(brands.length, SIZE);
   brands.forEach((brand, perfume) => {
-    const ofBrand = vectorOf(factors, brands.length + brand);
+    const brandFactors = vectorOf(factors, brands.length + brand);
     vectorOf(audiences, perfume).set(
-      blend(vectorOf(factors, perfume), ofBrand, BRAND_BLEND_WEIGHT),
+      blend(vectorOf(factors, perfume), brandFactors, BRAND_BLEND_WEIGHT),
     );
   });
   return audiences;

@@ -66,7 +66,7 @@ export function refitWeights(catalogue: Catalogue, voices: Voices): Weights {
   const random = seededRandom(1);
   const codes = voices.codes.slice(0, MAX_MEMBER_COUNT);
   const cases: Case[] = [];
-  const masked = buildSparse(codes.entries(), catalogue.ids.length, ([member, code]) => {
+  const trainingOpinions = buildSparse(codes.entries(), catalogue.ids.length, ([member, code]) => {
     const opinions = rowOf(voices.opinions, member);
     const likes = [...liked(opinions).keys()].filter(
       perfume => perfume < catalogue.recommendableCount,
@@ -82,15 +82,17 @@ export function refitWeights(catalogue: Catalogue, voices: Voices): Weights {
     return DEFAULT_WEIGHTS;
   }
 
-  const model = { ...catalogue, ...learnCommunity(catalogue, { codes, opinions: masked }) };
+  const model = {
+    ...catalogue,
+    ...learnCommunity(catalogue, { codes, opinions: trainingOpinions }),
+  };
   const choices = cases.map(trainingCase => buildChoice(model, trainingCase, random));
-  const fitted = fitChoices(choices, new Float32Array(FEATURE_NAMES.length).fill(0.5));
+  const fittedWeights = fitChoices(choices, new Float32Array(FEATURE_NAMES.length).fill(0.5));
   const fittedFraction = cases.length / (cases.length + PRIOR_CASE_COUNT);
   const weights = { ...DEFAULT_WEIGHTS };
   // Weights stay positive: pruning needs it, and a reason may cite only what raised a score.
-  FEATURE_NAMES.forEach(
-    (name, index) =>
-      (weights[name] += fittedFraction * (Math.max(fitted[index], 0) - weights[name])),
-  );
+  for (const [index, name] of FEATURE_NAMES.entries()) {
+    weights[name] += fittedFraction * (Math.max(fittedWeights[index], 0) - weights[name]);
+  }
   return weights;
 }

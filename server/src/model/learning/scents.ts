@@ -1,6 +1,6 @@
 import type { CataloguePerfume } from '../inputs';
 import { blend, type Embedding, fromDimensions, vectorOf } from '../math/embedding';
-import { factorise } from '../math/factorise';
+import { factoriseMatrix } from '../math/factorise';
 import { range } from '../math/numbers';
 import { predictByRidge, UNKNOWN } from '../math/ridge';
 import type { Sparse } from '../math/sparse';
@@ -17,7 +17,7 @@ export function learnScents(perfumes: CataloguePerfume[], traits: Sparse): Embed
   const described = perfumes.map(({ accords, families }) =>
     accords.length > 0 ? accords : families,
   );
-  const scents = factorise(indexTerms(described, rankedTerms).byPerfume, SIZE);
+  const scents = factoriseMatrix(indexTerms(described, rankedTerms).byPerfume, SIZE);
 
   const statedAlong = (index: number) =>
     Float32Array.from(described, (terms, perfume) =>

@@ -53,8 +53,8 @@ function orthonormalise(embedding: Embedding): Embedding {
   return result;
 }
 
-/** Each row along the matrix's `size` strongest directions: a truncated SVD by subspace iteration. */
-export function factorise(matrix: Sparse, size: number): Embedding {
+/** Projects the rows of `matrix` onto `size` dimensions: a truncated SVD by subspace iteration. */
+export function factoriseMatrix(matrix: Sparse, size: number): Embedding {
   const random = seededRandom(1);
   const transposed = transpose(matrix);
   let basis: Embedding = {

@@ -10,13 +10,15 @@ const perfumesArbitrary = fc.array(
   { size: 'medium' },
 );
 
-function searchExhaustively(perfumes, lazyWeight, excluded) {
+function runExhaustiveSearch(perfumes, lazyWeight, excluded) {
   const getScore = index => perfumes[index].value + lazyWeight * perfumes[index].lazyValue;
-  const brandCounts = [0, 0];
-  return [...perfumes.keys()]
+  const rankedIndices = [...perfumes.keys()]
     .filter(index => !excluded.includes(index))
-    .sort((left, right) => getScore(right) - getScore(left))
-    .filter(index => ++brandCounts[perfumes[index].brand] <= MAX_RESULTS_PER_BRAND)
+    .sort((left, right) => getScore(right) - getScore(left));
+  const getRankInBrand = index =>
+    rankedIndices.filter(other => perfumes[other].brand === perfumes[index].brand).indexOf(index);
+  return rankedIndices
+    .filter(index => getRankInBrand(index) < MAX_RESULTS_PER_BRAND)
     .slice(0, RESULT_COUNT);
 }
 
@@ -36,7 +38,7 @@ test('the pruned search returns the same results as an exhaustive one', () => {
           [lazyWeight, { maxValue: MAX_VALUE, getValue: index => perfumes[index].lazyValue }],
         ];
         expect(searchPerfumes(catalogue, query, excluded, RESULT_COUNT)).toEqual(
-          searchExhaustively(perfumes, lazyWeight, excluded),
+          runExhaustiveSearch(perfumes, lazyWeight, excluded),
         );
       },
     ),

@@ -31,7 +31,7 @@ interface Result {
   score: number;
 }
 
-/** Adds `query` to a plan without changing the original, so several searches can share one. */
+/** Returns `plan` with `query` added. `plan` is not mutated, so several searches can share it. */
 export function extendPlan(plan: SearchPlan, query: Query): SearchPlan {
   const hasScorer = query.some(([, feature]) => typeof feature === 'function');
   const scores = hasScorer ? plan.scores.slice() : plan.scores;
@@ -75,7 +75,7 @@ export function evaluateFeature(catalogue: Catalogue, feature: Feature, perfumes
 }
 
 /** The first index from `start` whose score exceeds `minScore`, or `scores.length`. */
-function findNextAbove(scores: Float32Array, start: number, minScore: number): number {
+function findIndexAbove(scores: Float32Array, start: number, minScore: number): number {
   const end = scores.length;
   let index = start;
   while (index < end && scores[index] <= minScore) {
@@ -86,9 +86,14 @@ function findNextAbove(scores: Float32Array, start: number, minScore: number): n
 
 /** Keeps `results` sorted by score, and within `count` and `MAX_RESULTS_PER_BRAND`. */
 function insertResult(results: Result[], result: Result, count: number): void {
-  results.splice(results.findLastIndex(({ score }) => score >= result.score) + 1, 0, result);
-  const surplus = results.filter(({ brand }) => brand === result.brand).at(MAX_RESULTS_PER_BRAND);
-  results.splice(surplus ? results.indexOf(surplus) : count, 1);
+  const insertionIndex = results.findLastIndex(({ score }) => score >= result.score) + 1;
+  results.splice(insertionIndex, 0, result);
+  const brandResults = results.filter(({ brand }) => brand === result.brand);
+  if (brandResults.length > MAX_RESULTS_PER_BRAND) {
+    results.splice(results.indexOf(brandResults[MAX_RESULTS_PER_BRAND]), 1);
+  } else if (results.length > count) {
+    results.pop();
+  }
 }
 
 /**
@@ -113,7 +118,7 @@ export function runPlan({ brands }: Catalogue, { scores, lazyTerms }: SearchPlan
       insertResult(results, { perfume, brand: brands[perfume], score: upperBound }, count);
       threshold = results.at(count - 1)?.score ?? -Infinity;
     }
-    perfume = findNextAbove(scores, perfume + 1, threshold - maxLazyScore);
+    perfume = findIndexAbove(scores, perfume + 1, threshold - maxLazyScore);
   }
   return results.map(result => result.perfume);
 }

@@ -27,8 +27,8 @@ runProgram(async () => {
   const options = { settings, database, mailer, clock: systemClock, curator: trainedCurator };
   await seedIfEmpty(options);
 
-  const problemsOnly = pino.multistream({ level: 'warn', stream: process.stderr });
-  const app = await createDevServer(options, problemsOnly);
+  const warningStream = pino.multistream({ level: 'warn', stream: process.stderr });
+  const app = await createDevServer(options, warningStream);
   await app.enableShutdownHooks().init();
   await listen(app.getHttpServer(), { port: settings.port, host: LOOPBACK });
   console.log(

@@ -102,10 +102,15 @@ describe('the production server', () => {
     await guest.get(`/dev/mail?to=${email}`).expect(404);
   });
 
-  test('applies the role that the moderator command sets to an existing token', async () => {
+  test('applies `moderator grant` to an existing token', async () => {
     const { accessToken } = await signIn();
     await runModeratorCommand('grant');
     await getReports(accessToken).expect(200);
+  });
+
+  test('applies `moderator revoke` to an existing token', async () => {
+    const { accessToken } = await signIn();
+    await runModeratorCommand('grant');
     await runModeratorCommand('revoke');
     await getReports(accessToken).expect(403);
   });

@@ -28,7 +28,7 @@ export class BannersController {
 
   @Put('admin/banners/:id')
   update(@CallerId() moderatorId: string, @IdParam() id: string, @Body() payload: BannerPayload) {
-    return this.banners.update(moderatorId, id, payload);
+    return this.banners.updateBanner(moderatorId, id, payload);
   }
 
   @Put('admin/banner-order')

@@ -40,17 +40,17 @@ export class BannersService {
           `There are ${MAX_BANNERS} banners already. Edit an old one.`,
         );
       }
-      return this.save(tx, { ...payload, id: randomUUID(), order: banners.length + 1 });
+      return this.saveBanner(tx, { ...payload, id: randomUUID(), order: banners.length + 1 });
     });
   }
 
-  update(moderatorId: string, id: string, payload: BannerPayload): Promise<Banner> {
+  updateBanner(moderatorId: string, id: string, payload: BannerPayload): Promise<Banner> {
     return this.change(moderatorId, (tx, banners) => {
       const stored = orNotFound(
         banners.find(banner => banner.id === id),
         'banner',
       );
-      return this.save(tx, { ...stored, ...payload });
+      return this.saveBanner(tx, { ...stored, ...payload });
     });
   }
 
@@ -77,7 +77,7 @@ export class BannersService {
     });
   }
 
-  private async save(tx: Queries, banner: BannerEntity): Promise<Banner> {
+  private async saveBanner(tx: Queries, banner: BannerEntity): Promise<Banner> {
     orNotFound(await lockUnownedImage(tx, banner.imageId), 'image');
     await tx.orm.upsert(BannerEntity, banner, ['id']);
     return this.withImageUrl(banner);

@@ -1,4 +1,4 @@
-import { smallJpeg } from '../../../test/server/pictures';
+import { uploadImage } from '../../../test/server/pictures';
 import { itemsAt } from '../../../test/server/posts';
 import { apiForSuite } from '../../../test/server/test-api';
 
@@ -8,11 +8,9 @@ let moderator, imageId;
 beforeEach(async () => {
   await api.database.rows('DELETE FROM banners');
   moderator = await api.signUpModerator();
-  ({ imageId } = await uploadImage());
+  ({ imageId } = await uploadImage(moderator));
 });
 
-const uploadImage = async (path = '/admin/banner-images') =>
-  (await moderator.post(path).attach('file', await smallJpeg(), 'a.jpg')).body;
 const create = fields =>
   moderator.post('/admin/banners').send({ title: 'Oud', imageId, filter: {}, ...fields });
 const titlesAt = async (visitor, path) => (await itemsAt(visitor, path)).map(({ title }) => title);
@@ -59,6 +57,6 @@ test('a filter that Search would refuse is refused', async () => {
 });
 
 test('an avatar cannot be a banner’s image', async () => {
-  const { avatarUrl } = await uploadImage('/me/avatar');
+  const { avatarUrl } = await uploadImage(moderator, '/me/avatar');
   expect((await create({ imageId: avatarUrl.split('/').pop() })).status).toBe(404);
 });

@@ -1,5 +1,5 @@
 /** Letters that Unicode does not decompose into a base and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
+const TRANSLITERATIONS: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   ø: 'o',
@@ -11,18 +11,18 @@ const PLAIN_LETTERS: Record<string, string> = {
   þ: 'th',
   ħ: 'h',
 };
-const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(TRANSLITERATIONS).join('')}]`, 'g');
 
 /** The words of a text, without case, accents or punctuation. */
 export function foldWords(text: string): string[] {
-  const plain = text
+  const normalisedText = text
     .replace(/™/g, '')
     .replace(/\bn°/gi, 'no ')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter]);
-  return plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+    .replace(SPECIAL_LETTER, letter => TRANSLITERATIONS[letter]);
+  return normalisedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 /** Also drops spacing, so that "Oak moss" is "oakmoss" and "J'adore" is "j-adore". */

@@ -58,7 +58,7 @@ function countNotes(rows: CatalogueRow[]) {
 const byLine = (...remarks: Remark[][]) =>
   remarks.flat().sort((one, other) => one.line - other.line);
 
-/** Imports a file whole or not at all. Imports take turns. */
+/** Imports the file at `path` in one transaction. A lock serializes concurrent imports. */
 export async function importCatalogue(
   database: Database,
   path: string,
@@ -68,8 +68,8 @@ export async function importCatalogue(
   return database.transaction(async tx => {
     await tx.lock('catalogue import');
     const stored = await tx.rows<ListedPerfume>('SELECT id, listings FROM perfume_listings');
-    const pictured = await storeImages(tx, dirname(path), file.rows);
-    const merge = mergeRows(stored, options.starter ? 'starter' : file.source, pictured.rows);
+    const imageResult = await storeImages(tx, dirname(path), file.rows);
+    const merge = mergeRows(stored, options.starter ? 'starter' : file.source, imageResult.rows);
 
     if (await storeCatalogue(tx, merge, options.onProgress)) {
       await tx.rows('ANALYZE brands, notes, perfumes');
@@ -80,7 +80,7 @@ export async function importCatalogue(
       ...countChanges(new Map(stored.map(perfume => [perfume.id, perfume])), merge.touched),
       ...countNotes(file.rows),
       skipped: byLine(file.skipped, merge.skipped),
-      warnings: byLine(file.warnings, pictured.warnings, merge.warnings),
+      warnings: byLine(file.warnings, imageResult.warnings, merge.warnings),
       unreadColumns: file.unreadColumns,
     };
   });

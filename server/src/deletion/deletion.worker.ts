@@ -27,7 +27,7 @@ export class DeletionWorker implements OnModuleInit, BeforeApplicationShutdown {
 
   /** Before the first request, so that a restored backup shows nobody who was deleted since. */
   async onModuleInit(): Promise<void> {
-    await this.replay.replayAtStart();
+    await this.replay.replayLedgerAtStartup();
     await this.purge.reportOverdue();
     await this.purge.advance();
   }

@@ -17,9 +17,10 @@ export async function eraseAccount(tx: Queries, entry: LedgerEntry): Promise<voi
   if (!(await tx.first('SELECT id FROM users WHERE id = $1 FOR UPDATE', [userId]))) {
     return recordAbsent(tx, [entry]);
   }
-  await tx.rows(`WITH ${DELETE_CLAUSES} SELECT`, [userId]);
+  // One statement for all tables, to save round trips.
+  await tx.rows(`WITH ${DELETE_CLAUSES.join(', ')} SELECT`, [userId]);
   await tx.rows(
-    `UPDATE users SET ${COLUMN_RESETS}, deleted_at = $2 WHERE id = $1 AND deleted_at IS NULL`,
+    `UPDATE users SET ${COLUMN_RESETS.join(', ')}, deleted_at = $2 WHERE id = $1 AND deleted_at IS NULL`,
     [userId, at],
   );
   await tx.rows(

@@ -29,13 +29,13 @@ export class ReplayService {
   ) {}
 
   /** Throws if an entry cannot be applied, because the server would expose a deleted account. */
-  async replayAtStart(): Promise<void> {
+  async replayLedgerAtStartup(): Promise<void> {
     const [{ deletionCount }] = await this.database.rows<{ deletionCount: number }>(
       'SELECT count(*)::int AS "deletionCount" FROM deletions',
     );
     // If deletions exist, a missing directory means a lost ledger, which a new one would conceal.
     await this.ledger.open({ mayCreate: deletionCount === 0 });
-    const { entryCount, failedCount } = await this.replayAll();
+    const { entryCount, failedCount } = await this.replayLedger();
     if (failedCount > 0) {
       throw new SetupError(
         `Cannot apply ${failedCount} of ${entryCount} entries in DELETION_LEDGER_DIR. ` +
@@ -52,7 +52,7 @@ export class ReplayService {
   /** Never fails, since a missing ledger must not stop the purges. */
   async replayIfDue(): Promise<void> {
     if (this.clock.now().getTime() >= this.nextReplayAt) {
-      await this.replayAll().catch((error: unknown) =>
+      await this.replayLedger().catch((error: unknown) =>
         this.retrySoon('The ledger’s replay', error),
       );
     }
@@ -74,7 +74,7 @@ export class ReplayService {
     this.nextReplayAt = 0;
   }
 
-  private async replayAll(): Promise<ReplayResult> {
+  private async replayLedger(): Promise<ReplayResult> {
     this.nextReplayAt = this.clock.now().getTime() + REPLAY_EVERY;
     const result = { entryCount: 0, failedCount: 0 };
     for await (const hashes of this.ledger.receiptHashes()) {

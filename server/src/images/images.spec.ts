@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '../../../shared/durations';
-import { smallJpeg } from '../../../test/server/pictures';
+import { uploadImage } from '../../../test/server/pictures';
 import { startApi } from '../../../test/server/test-api';
 import { ImagesService } from './images.service';
 
@@ -12,9 +12,6 @@ beforeEach(async () => {
 
 afterEach(() => api.stop());
 
-const uploadImage = async (path = '/admin/banner-images') =>
-  (await moderator.post(path).attach('file', await smallJpeg(), 'a.jpg')).body;
-
 const getStatus = async url => (await fetch(url)).status;
 
 async function runCleanupAfter(duration) {
@@ -24,33 +21,33 @@ async function runCleanupAfter(duration) {
 
 describe('the image cleanup', () => {
   test('deletes an unreferenced image older than one day', async () => {
-    const { imageUrl } = await uploadImage();
+    const { imageUrl } = await uploadImage(moderator);
     await runCleanupAfter(DAY + HOUR);
     expect(await getStatus(imageUrl)).toBe(404);
   });
 
   test('keeps an unreferenced image newer than one day', async () => {
-    const { imageUrl } = await uploadImage();
+    const { imageUrl } = await uploadImage(moderator);
     await runCleanupAfter(HOUR);
     expect(await getStatus(imageUrl)).toBe(200);
   });
 
   test('keeps a banner image', async () => {
-    const { imageId, imageUrl } = await uploadImage();
+    const { imageId, imageUrl } = await uploadImage(moderator);
     await moderator.post('/admin/banners').send({ title: 'Oud', imageId, filter: {} }).expect(201);
     await runCleanupAfter(DAY + HOUR);
     expect(await getStatus(imageUrl)).toBe(200);
   });
 
   test('keeps a perfume image', async () => {
-    const { imageId, imageUrl } = await uploadImage();
+    const { imageId, imageUrl } = await uploadImage(moderator);
     await api.addPerfume({ image_id: imageId });
     await runCleanupAfter(DAY + HOUR);
     expect(await getStatus(imageUrl)).toBe(200);
   });
 
   test('keeps an avatar', async () => {
-    const { avatarUrl } = await uploadImage('/me/avatar');
+    const { avatarUrl } = await uploadImage(moderator, '/me/avatar');
     await runCleanupAfter(DAY + HOUR);
     expect(await getStatus(avatarUrl)).toBe(200);
   });

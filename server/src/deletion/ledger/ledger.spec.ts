@@ -85,31 +85,64 @@ describe('a corrupt entry', () => {
   });
 });
 
-test('while the directory is gone nothing is deleted, and no receipt is denied', async () => {
-  const receiptKey = newReceiptKey();
-  await rename(directory, `${directory}-away`);
-  await member.delete('/me').send({ receiptKey }).expect(503);
-  await api.guest.get(`/deletions/${receiptKey}`).expect(503);
-  await nextReplay();
-  expect(errorsIn(api.logs)).toContain('The ledger’s replay failed and will be retried');
+describe('while the directory is missing', () => {
+  let receiptKey;
+  beforeEach(async () => {
+    receiptKey = newReceiptKey();
+    await rename(directory, `${directory}-moved`);
+  });
 
-  await rename(`${directory}-away`, directory);
-  await nextReplay();
-  await api.guest.get(`/deletions/${receiptKey}`).expect(404);
-  await deleteAccount(member, { receiptKey });
-  expect(await readdir(directory)).toEqual([`${receiptHashOf(receiptKey)}.json`]);
+  const restoreDirectory = () => rename(`${directory}-moved`, directory);
+
+  test('a receipt request gets 503', async () => {
+    const response = await api.guest.get(`/deletions/${receiptKey}`);
+    await restoreDirectory();
+    expect(response.status).toBe(503);
+  });
+
+  test('the replay logs its failure', async () => {
+    await nextReplay();
+    await restoreDirectory();
+    expect(errorsIn(api.logs)).toContain('The ledger’s replay failed and will be retried');
+  });
+
+  describe('a deletion that gets 503', () => {
+    beforeEach(async () => {
+      await member.delete('/me').send({ receiptKey }).expect(503);
+      await restoreDirectory();
+    });
+
+    test('is not applied later', async () => {
+      await nextReplay();
+      await api.guest.get(`/deletions/${receiptKey}`).expect(404);
+    });
+
+    test('can be retried with the same receiptKey', async () => {
+      await deleteAccount(member, { receiptKey });
+      expect(await readdir(directory)).toEqual([`${receiptHashOf(receiptKey)}.json`]);
+    });
+  });
 });
 
-test('the directory is made at a start before any deletion', async () => {
+test('startup creates the directory if there are no deletions', async () => {
   expect(await errorsOfAStart({ DELETION_LEDGER_DIR: join(directory, 'a/b') })).toEqual([]);
   expect(await readdir(join(directory, 'a/b'))).toEqual([]);
 });
 
-test('an emptied directory is logged at the start, and frees no receipt key', async () => {
-  const { receiptKey } = await deleteAccount(await api.signUp());
-  await rm(join(directory, `${receiptHashOf(receiptKey)}.json`));
-  expect(await errorsOfAStart()).toEqual([expect.stringContaining('has lost entries')]);
-  await member.delete('/me').send({ receiptKey }).expect(409);
+describe('an applied entry whose file is missing', () => {
+  let receiptKey;
+  beforeEach(async () => {
+    ({ receiptKey } = await deleteAccount(await api.signUp()));
+    await rm(join(directory, `${receiptHashOf(receiptKey)}.json`));
+  });
+
+  test('is logged at startup', async () => {
+    expect(await errorsOfAStart()).toEqual([expect.stringContaining('has lost entries')]);
+  });
+
+  test('keeps its receiptKey reserved', async () => {
+    await member.delete('/me').send({ receiptKey }).expect(409);
+  });
 });
 
 describe('the server refuses to start', () => {

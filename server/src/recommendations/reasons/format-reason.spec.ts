@@ -12,50 +12,61 @@ const FAVOURITE_EVIDENCE = [
 const EVIDENCE = [
   ...POLES.map(pole => ({ kind: 'answer', pole })),
   ...NOTE_FAMILIES.map(family => ({ kind: 'family', family })),
-  ...FAVOURITE_EVIDENCE.flatMap(citing =>
-    ['owned', 'rated'].map(relation => ({ ...citing, favourite: { relation } })),
+  ...FAVOURITE_EVIDENCE.flatMap(evidence =>
+    ['owned', 'rated'].map(relation => ({ ...evidence, favourite: { relation } })),
   ),
   { kind: 'likeMinded' },
   { kind: 'notes' },
 ];
 
-const getReason = (grounds, { language = 'en', index = 0, name = 'Shalimar' } = {}) =>
+const getReason = (evidence, { language = 'en', index = 0, name = 'Shalimar' } = {}) =>
   formatReason(
-    { noteIds: ['tonka-bean', 'vanilla'], ...grounds },
+    { noteIds: ['tonka-bean', 'vanilla'], ...evidence },
     { language, index, getPerfumeName: () => name },
   );
 
-test('each kind of evidence has its own whole sentences, which name all that it cites', () => {
-  const sentences = new Set();
-  for (const evidence of EVIDENCE) {
-    for (const setting of LANGUAGES.flatMap(language =>
-      [0, 1].map(index => ({ language, index })),
-    )) {
-      const sentence = getReason(evidence, setting);
-      expect(sentence).toMatch(/^\p{Lu}[^{}]+\.$/u);
-      expect(sentence).toMatch(
-        setting.language === 'en' ? /tonka bean and vanilla/i : /tonka bean, vanilla/,
-      );
-      expect(sentence.includes('Shalimar')).toBe('favourite' in evidence);
-      expect(sentence.includes('honey')).toBe(Boolean(evidence.addedNoteId));
-      sentences.add(sentence);
+const SAMPLES = EVIDENCE.flatMap(evidence =>
+  LANGUAGES.flatMap(language =>
+    [0, 1].map(index => ({ evidence, language, reason: getReason(evidence, { language, index }) })),
+  ),
+);
+
+describe('every reason', () => {
+  test('is a sentence with no unfilled placeholder', () => {
+    for (const { reason } of SAMPLES) {
+      expect(reason).toMatch(/^\p{Lu}[^{}]+\.$/u);
     }
-  }
-  expect(sentences.size).toBe(EVIDENCE.length * 4);
+  });
+
+  test('names the notes and the favourite in its evidence', () => {
+    for (const { evidence, language, reason } of SAMPLES) {
+      expect(reason).toMatch(language === 'en' ? /tonka bean and vanilla/i : /tonka bean, vanilla/);
+      expect(reason.includes('Shalimar')).toBe('favourite' in evidence);
+      expect(reason.includes('honey')).toBe(Boolean(evidence.addedNoteId));
+    }
+  });
+
+  test('is unique to its evidence, language and index', () => {
+    expect(new Set(SAMPLES.map(({ reason }) => reason)).size).toBe(SAMPLES.length);
+  });
 });
 
-test('the fallback lists its notes, and a proper name keeps its capitals', () => {
-  const grounds = { kind: 'similarity', noteIds: ['bergamot', 'iso-e-super'] };
-  expect(getReason(grounds)).toBe('Shares notes: bergamot, Iso E Super');
-  expect(getReason(grounds, { language: 'fr' })).toBe(
-    'Notes en commun\u00A0: bergamot, Iso E Super',
-  );
+test.each([
+  ['en', 'Shares notes: bergamot, iris'],
+  ['fr', 'Notes en commun\u00A0: bergamot, iris'],
+])('the fallback lists its notes in language %s', (language, expectedReason) => {
+  const evidence = { kind: 'similarity', noteIds: ['bergamot', 'iris'] };
+  expect(getReason(evidence, { language })).toBe(expectedReason);
+});
+
+test('a note with a proper name keeps its capitalisation', () => {
+  expect(getReason({ kind: 'similarity', noteIds: ['iso-e-super'] })).toContain('Iso E Super');
 });
 
 test.each(['L’Eau & <Co>', '{{notes}}', '$t(pair)', '$& $1'])(
-  'the name %s stays as it is',
+  'the perfume name %s is inserted verbatim',
   name => {
-    const grounds = { kind: 'sameBrand', noteIds: ['iris'], favourite: { relation: 'owned' } };
-    expect(getReason(grounds, { name })).toBe(`Iris, from the house behind your ${name}.`);
+    const evidence = { kind: 'sameBrand', noteIds: ['iris'], favourite: { relation: 'owned' } };
+    expect(getReason(evidence, { name })).toBe(`Iris, from the house behind your ${name}.`);
   },
 );

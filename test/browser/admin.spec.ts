@@ -1,5 +1,5 @@
 import { smallJpeg } from '../server/pictures';
-import { itemsAt, postReview, ratingOf, reportPost } from '../server/posts';
+import { itemsAt, moderate, postReview, ratingOf, reportPost } from '../server/posts';
 import { expect, test } from './support/fixtures';
 import { freshPerfume } from './support/perfumes';
 
@@ -9,22 +9,36 @@ async function openAdmin(app, api) {
   await app.button('Admin').click();
 }
 
-test('a moderator hides a reported review, and later restores it', async ({ app, api, page }) => {
-  const perfume = await freshPerfume(api);
-  await reportPost(await api.signUp(), await postReview(await api.signUp(), perfume.id), 'Copied');
-  await openAdmin(app, api);
-  const entry = page.getByTestId('reported-post').filter({ hasText: perfume.name });
+test.describe('a reported review', () => {
+  let perfume, review, queueEntry;
 
-  await expect(entry).toContainText('Copied');
-  await app.expectAccessible();
-  await entry.getByRole('button', { name: 'Hide' }).click();
-  await expect(entry).toHaveCount(0);
-  expect(await ratingOf(api.guest, perfume.id)).toEqual([0, 0]);
+  test.beforeEach(async ({ api, page }) => {
+    perfume = await freshPerfume(api);
+    review = await postReview(await api.signUp(), perfume.id);
+    await reportPost(await api.signUp(), review, 'Copied');
+    queueEntry = page.getByTestId('reported-post').filter({ hasText: perfume.name });
+  });
 
-  await app.tab('Hidden').click();
-  await entry.getByRole('button', { name: 'Restore' }).click();
-  await expect(entry).toHaveCount(0);
-  expect(await ratingOf(api.guest, perfume.id)).toEqual([4, 1]);
+  test('can be hidden by a moderator', async ({ app, api }) => {
+    await openAdmin(app, api);
+    await expect(queueEntry).toContainText('Copied');
+
+    await queueEntry.getByRole('button', { name: 'Hide' }).click();
+
+    await expect(queueEntry).toHaveCount(0);
+    expect(await ratingOf(api.guest, perfume.id)).toEqual([0, 0]);
+  });
+
+  test('can be restored by a moderator', async ({ app, api }) => {
+    await moderate(await api.signUpModerator(), 'hide', review);
+    await openAdmin(app, api);
+    await app.tab('Hidden').click();
+
+    await queueEntry.getByRole('button', { name: 'Restore' }).click();
+
+    await expect(queueEntry).toHaveCount(0);
+    expect(await ratingOf(api.guest, perfume.id)).toEqual([4, 1]);
+  });
 });
 
 test('a moderator creates, reorders, edits and deactivates banners', async ({ app, api, page }) => {

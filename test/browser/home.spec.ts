@@ -82,15 +82,16 @@ test('the carousel turns by a drag and by its button', async ({ app, page }) => 
   await expect(waters).toBeInViewport({ ratio: 1 });
 });
 
-test('a guest has no picks, and reaches the taste test through Sign in', async ({
-  app,
-  api,
-  page,
-}) => {
-  const { email } = await api.signUp();
+test('a guest has no For you rail', async ({ app, page }) => {
   await app.open();
   await expect(getPerfumeRail(page, 'Trending').getByRole('button')).toHaveCount(12);
+
   await expect(getPerfumeRail(page, 'For you')).toBeHidden();
+});
+
+test('the taste test opens after a guest signs in from its invitation', async ({ app, api }) => {
+  const { email } = await api.signUp();
+  await app.open();
 
   await app.button('Take the taste test').click();
   await app.signIn(email);
@@ -124,18 +125,18 @@ for (const width of [320, 360, 390, 412, 430]) {
   });
 }
 
-test('an ad that has not loaded takes no space, and leaves no gap', async ({ app, page }) => {
+test('an ad that has not loaded adds no height to the screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open();
   await app.button(/A season for oud/).waitFor();
   await getPerfumeRail(page, 'Trending').getByRole('button').first().waitFor();
 
-  const spaceTaken = await page.getByText('Advertisement').evaluate(({ parentElement: slot }) => {
+  const addedHeight = await page.getByText('Advertisement').evaluate(({ parentElement: slot }) => {
     const content = slot.parentElement;
     const heightWithSlot = content.offsetHeight;
     slot.remove();
     return heightWithSlot - content.offsetHeight;
   });
 
-  expect(spaceTaken).toBe(0);
+  expect(addedHeight).toBe(0);
 });

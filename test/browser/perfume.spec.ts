@@ -33,10 +33,10 @@ test('a guest’s shelf is saved after Sign in, and each change shows on the pro
   await expect(app.text('Nothing tried yet')).toBeVisible();
 });
 
-test('Back retraces a trail of similar perfumes', async ({ app, api, page }) => {
+test('Back from a similar perfume returns to the previous perfume', async ({ app, api, page }) => {
   const [start] = await itemsAt(api.guest, '/perfumes?q=shalimar');
   const [similar] = await itemsAt(api.guest, `/perfumes/${start.id}/similar`);
-  const titleOf = ({ name }) => page.getByRole('heading', { name, exact: true });
+  const getHeading = ({ name }) => page.getByRole('heading', { name, exact: true });
   const tiles = getPerfumeRail(page, 'Similar perfumes').getByRole('button');
   await app.open();
   await openPerfume(app, start);
@@ -44,10 +44,10 @@ test('Back retraces a trail of similar perfumes', async ({ app, api, page }) => 
   await app.expectAccessible();
 
   await tiles.first().click();
-  await expect(titleOf(similar)).toBeVisible();
+  await expect(getHeading(similar)).toBeVisible();
 
   await app.button('Back').click();
-  await expect(titleOf(start)).toBeVisible();
+  await expect(getHeading(start)).toBeVisible();
 });
 
 test('reviews beyond the first page load on scrolling', async ({ app, api, page }) => {

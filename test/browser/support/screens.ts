@@ -16,65 +16,77 @@ export async function createModeratorWithContent(api) {
   return moderator;
 }
 
-/** For each screen, in French: `open` navigates to it from `parent`, and `heading` identifies it. */
+/** For each screen: its `parent` screen, its French `heading`, and how to navigate to it. */
 export const SCREENS = {
-  Home: { heading: 'Scentiform', open: (app, moderator) => app.open(moderator) },
+  Home: { heading: 'Scentiform', openFromParent: (app, moderator) => app.open(moderator) },
   Search: {
     parent: 'Home',
     heading: 'Recherche',
-    async open(app) {
+    async openFromParent(app) {
       await app.tab('Recherche').click();
       // Matches less than one page, so the list does not end in a next-page skeleton.
       await app.field('Rechercher un parfum').fill('shalimar');
     },
   },
-  ForYou: { parent: 'Search', heading: 'Pour vous', open: app => app.tab('Pour vous').click() },
-  OwnProfile: { parent: 'Home', heading: 'Profil', open: app => app.tab('Profil').click() },
-  Perfume: { parent: 'OwnProfile', heading: 'Parfum', open: app => app.button(/1 avis/).click() },
+  ForYou: {
+    parent: 'Search',
+    heading: 'Pour vous',
+    openFromParent: app => app.tab('Pour vous').click(),
+  },
+  OwnProfile: {
+    parent: 'Home',
+    heading: 'Profil',
+    openFromParent: app => app.tab('Profil').click(),
+  },
+  Perfume: {
+    parent: 'OwnProfile',
+    heading: 'Parfum',
+    openFromParent: app => app.button(/1 avis/).click(),
+  },
   ReviewEditor: {
     parent: 'Perfume',
     heading: 'Modifier mon avis',
-    open: app => app.button('Modifier mon avis').click(),
+    openFromParent: app => app.button('Modifier mon avis').click(),
   },
   ReviewThread: {
     parent: 'Perfume',
     heading: 'Commentaires',
-    open: app => app.button(/1 commentaire/).click(),
+    openFromParent: app => app.button(/1 commentaire/).click(),
   },
   TestResult: {
     parent: 'OwnProfile',
     heading: 'Votre identité olfactive',
-    open: app => app.button('Mon identité').click(),
+    openFromParent: app => app.button('Mon identité').click(),
   },
   TasteTest: {
     parent: 'TestResult',
     heading: /^Quelle boisson/,
-    open: app => app.button('Refaire le test').click(),
+    openFromParent: app => app.button('Refaire le test').click(),
   },
   SimilarUsers: {
     parent: 'OwnProfile',
     heading: 'Profils proches',
-    open: app => app.button('Profils proches').click(),
+    openFromParent: app => app.button('Profils proches').click(),
   },
   Member: {
     parent: 'SimilarUsers',
     heading: 'Profil',
-    open: app => app.button(/1 parfum en commun/).click(),
+    openFromParent: app => app.button(/1 parfum en commun/).click(),
   },
   Settings: {
     parent: 'OwnProfile',
     heading: 'Réglages',
-    open: app => app.button('Réglages').click(),
+    openFromParent: app => app.button('Réglages').click(),
   },
   Admin: {
     parent: 'Settings',
     heading: 'Administration',
-    open: app => app.button('Administration').click(),
+    openFromParent: app => app.button('Administration').click(),
   },
   BannerEditor: {
     parent: 'Admin',
     heading: 'Nouvelle bannière',
-    async open(app) {
+    async openFromParent(app) {
       await app.tab('Bannières').click();
       await app.button('Nouvelle bannière').click();
     },
@@ -82,7 +94,7 @@ export const SCREENS = {
   SignIn: {
     parent: 'Settings',
     heading: 'Se connecter',
-    async open(app) {
+    async openFromParent(app) {
       await app.button('Se déconnecter').click();
       await app.button('Oui, me déconnecter').click();
       await app.button('Faire le test').click();
@@ -91,12 +103,12 @@ export const SCREENS = {
   DeleteAccount: {
     parent: 'Settings',
     heading: 'Supprimer le compte',
-    open: app => app.button('Supprimer le compte').click(),
+    openFromParent: app => app.button('Supprimer le compte').click(),
   },
   DeletionOutcome: {
     parent: 'DeleteAccount',
     heading: 'Votre compte est supprimé',
-    async open(app, moderator) {
+    async openFromParent(app, moderator) {
       await app.field('Pseudo').fill(moderator.nickname);
       await app.button('Supprimer mon compte').click();
     },
@@ -105,11 +117,11 @@ export const SCREENS = {
 
 /** Opens the screen through its parents, and waits until it shows no skeleton. */
 export async function openScreen(screenName, { app, page, moderator }) {
-  const { parent, heading, open } = SCREENS[screenName];
+  const { parent, heading, openFromParent } = SCREENS[screenName];
   if (parent) {
     await openScreen(parent, { app, page, moderator });
   }
-  await open(app, moderator);
+  await openFromParent(app, moderator);
   await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Chargement' })).toHaveCount(0);
 }

@@ -69,7 +69,9 @@ async function addComments(
 ) {
   const { app, members } = seeding;
   for (const { by, text, replies = [], report } of comments) {
-    const { id } = await app.get(CommentsService).create(members[by], { reviewId, parentId, text });
+    const { id } = await app
+      .get(CommentsService)
+      .createComment(members[by], { reviewId, parentId, text });
     await addComments(seeding, replies, reviewId, id);
     if (report) {
       await app
@@ -84,7 +86,7 @@ async function addReviews(seeding: Seeding) {
   for (const { by, of, comments = [], ...review } of SAMPLE_REVIEWS) {
     const { id } = await app
       .get(ReviewsService)
-      .create(members[by], { ...review, perfumeId: perfumes[of] });
+      .createReview(members[by], { ...review, perfumeId: perfumes[of] });
     await addComments(seeding, comments, id);
   }
 }

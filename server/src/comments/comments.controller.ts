@@ -25,8 +25,8 @@ export class CommentsController {
   }
 
   @Post('comments')
-  create(@CallerId() memberId: string, @Body() payload: CommentPayload) {
-    return this.comments.create(memberId, payload);
+  createComment(@CallerId() memberId: string, @Body() payload: CommentPayload) {
+    return this.comments.createComment(memberId, payload);
   }
 
   @Delete('comments/:id')

@@ -9,7 +9,6 @@ import { spendDailyAllowance } from '../posts/daily-limit';
 import { lockOwnPost, lockShownPost } from '../posts/lock-post';
 import { removeComments } from '../posts/removal';
 import { CommentReader } from './comment-reader';
-import { CommentEntity } from './entities/comment.entity';
 
 @Injectable()
 export class CommentsService {
@@ -19,25 +18,22 @@ export class CommentsService {
     private readonly clock: Clock,
   ) {}
 
-  create(memberId: string, { reviewId, parentId, text }: CommentPayload): Promise<Comment> {
-    const answered: PostTarget = parentId
+  createComment(memberId: string, { reviewId, parentId, text }: CommentPayload): Promise<Comment> {
+    const parentPost: PostTarget = parentId
       ? { targetType: 'comment', targetId: parentId }
       : { targetType: 'review', targetId: reviewId };
     return this.database.asMember(memberId, async tx => {
-      const { post, review } = await lockShownPost(tx, memberId, answered);
+      const { post, review } = await lockShownPost(tx, memberId, parentPost);
       orNotFound(review.id === reviewId, 'comment');
       const id = randomUUID();
       const createdAt = this.clock.now();
       const topCommentId = parentId ? (post.parentId ?? post.id) : null;
       await spendDailyAllowance(tx, memberId, 'comment', createdAt);
-      await tx.orm.insert(CommentEntity, {
-        id,
-        reviewId,
-        parentId: topCommentId,
-        userId: memberId,
-        text,
-        createdAt,
-      });
+      await tx.rows(
+        `INSERT INTO comments (id, review_id, parent_id, user_id, text, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6)`,
+        [id, reviewId, topCommentId, memberId, text, createdAt],
+      );
       return this.reader.find(tx, memberId, id);
     });
   }

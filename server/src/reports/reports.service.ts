@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import type { PostTarget, ReportPayload } from '../../../shared/payloads/community';
-import { CommentEntity } from '../comments/entities/comment.entity';
 import { ApiError, orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { sha256 } from '../common/sha256';
@@ -9,7 +8,6 @@ import { onDuplicate } from '../database/database-errors';
 import type { Queries } from '../database/queries';
 import { type LockedPost, lockPost, lockShownPost } from '../posts/lock-post';
 import { recomputeRatings } from '../posts/ratings';
-import { ReviewEntity } from '../reviews/entities/review.entity';
 import { ReportEntity } from './entities/report.entity';
 
 const REPORTERS_TO_HIDE = 3;
@@ -74,10 +72,10 @@ export class ReportsService {
 
   private async setStatus(tx: Queries, { post, review }: LockedPost, status: Verdict) {
     if (post.id === review.id) {
-      await tx.orm.update(ReviewEntity, { id: post.id }, { status });
+      await tx.rows('UPDATE reviews SET status = $2 WHERE id = $1', [post.id, status]);
       await recomputeRatings(tx, [review.perfumeId]);
     } else {
-      await tx.orm.update(CommentEntity, { id: post.id }, { status });
+      await tx.rows('UPDATE comments SET status = $2 WHERE id = $1', [post.id, status]);
     }
   }
 }

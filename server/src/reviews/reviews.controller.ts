@@ -47,13 +47,17 @@ export class ReviewsController {
   }
 
   @Post('reviews')
-  create(@CallerId() memberId: string, @Body() payload: NewReviewPayload) {
-    return this.reviews.create(memberId, payload);
+  createReview(@CallerId() memberId: string, @Body() payload: NewReviewPayload) {
+    return this.reviews.createReview(memberId, payload);
   }
 
   @Put('reviews/:id')
-  update(@CallerId() memberId: string, @IdParam() id: string, @Body() payload: ReviewPayload) {
-    return this.reviews.update(memberId, id, payload);
+  updateReview(
+    @CallerId() memberId: string,
+    @IdParam() id: string,
+    @Body() payload: ReviewPayload,
+  ) {
+    return this.reviews.updateReview(memberId, id, payload);
   }
 
   @Delete('reviews/:id')

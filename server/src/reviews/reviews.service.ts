@@ -1,17 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import type { NewReviewPayload, ReviewPayload } from '../../../shared/payloads/community';
 import type { Review } from '../../../shared/responses/community';
-import { ApiError } from '../common/api-error';
+import { ApiError, orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { onDuplicate } from '../database/database-errors';
 import { recordInteraction } from '../interactions/record-interaction';
-import { requirePerfume } from '../perfumes/perfume-reader';
 import { spendDailyAllowance } from '../posts/daily-limit';
 import { lockOwnPost } from '../posts/lock-post';
 import { recomputeRatings } from '../posts/ratings';
 import { closeReportsAbout } from '../posts/removal';
-import { ReviewEntity } from './entities/review.entity';
 import { ReviewReader } from './review-reader';
 
 const alreadyReviewed = () =>
@@ -25,23 +23,24 @@ export class ReviewsService {
     private readonly clock: Clock,
   ) {}
 
-  create(memberId: string, payload: NewReviewPayload): Promise<Review> {
+  createReview(memberId: string, payload: NewReviewPayload): Promise<Review> {
     const { perfumeId, rating, text, longevity, sillage } = payload;
     return this.database.asMember(memberId, async tx => {
       const now = this.clock.now();
-      await requirePerfume(tx, perfumeId);
-      const [{ id }] = await tx
-        .rows<{ id: string }>(
+      const insertedRow = await tx
+        .first<{ id: string }>(
           `WITH withdrawn AS (
              DELETE FROM withdrawn_hidden_reviews WHERE user_id = $1 AND perfume_id = $2
              RETURNING 'hidden' AS status
            )
            INSERT INTO reviews (user_id, perfume_id, rating, text, longevity, sillage, created_at, status)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, coalesce((SELECT status FROM withdrawn), 'visible'))
+           SELECT $1, $2, $3, $4, $5, $6, $7, coalesce((SELECT status FROM withdrawn), 'visible')
+           FROM perfumes WHERE id = $2
            RETURNING id`,
           [memberId, perfumeId, rating, text, longevity, sillage, now],
         )
         .catch(onDuplicate(alreadyReviewed));
+      const { id } = orNotFound(insertedRow, 'perfume');
       await spendDailyAllowance(tx, memberId, 'review', now);
       await recordInteraction(tx, { memberId, perfumeId, kind: 'review', at: now });
       await recomputeRatings(tx, [perfumeId]);
@@ -49,12 +48,15 @@ export class ReviewsService {
     });
   }
 
-  update(memberId: string, id: string, payload: ReviewPayload): Promise<Review> {
+  updateReview(memberId: string, id: string, payload: ReviewPayload): Promise<Review> {
     const { rating, text, longevity = null, sillage = null } = payload;
     return this.database.asMember(memberId, async tx => {
       const { review } = await lockOwnPost(tx, memberId, { targetType: 'review', targetId: id });
-      const editedAt = this.clock.now();
-      await tx.orm.update(ReviewEntity, { id }, { rating, text, longevity, sillage, editedAt });
+      await tx.rows(
+        `UPDATE reviews SET rating = $2, text = $3, longevity = $4, sillage = $5, edited_at = $6
+         WHERE id = $1`,
+        [id, rating, text, longevity, sillage, this.clock.now()],
+      );
       await recomputeRatings(tx, [review.perfumeId]);
       return this.reader.find(memberId, id, tx);
     });
@@ -74,7 +76,7 @@ export class ReviewsService {
         id,
       ]);
       await closeReportsAbout(tx, [id, ...thread.map(comment => comment.id)]);
-      await tx.orm.delete(ReviewEntity, { id });
+      await tx.rows('DELETE FROM reviews WHERE id = $1', [id]);
       await recomputeRatings(tx, [review.perfumeId]);
     });
   }

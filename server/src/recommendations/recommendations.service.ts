@@ -10,7 +10,7 @@ import { PerfumeReader } from '../perfumes/perfume-reader';
 import { memberFromRow } from '../training/member-columns';
 import { Curator, requestPicks } from './curator';
 import { type Place, refilled, standingPicks, withUndoneDismissals } from './places';
-import { formatReason, type Grounds } from './reasons/format-reason';
+import { formatReason, type ReasonEvidence } from './reasons/format-reason';
 import { ServingModel } from './serving-model';
 import { readBasis, saveSet, type SetBasis } from './set-store';
 
@@ -18,7 +18,7 @@ import { readBasis, saveSet, type SetBasis } from './set-store';
 const ATTEMPTS = 3;
 
 interface Choice {
-  picks: { perfumeId: string; evidence: Grounds }[];
+  picks: { perfumeId: string; evidence: ReasonEvidence }[];
   /** Missing for a reused set, and for the fallback, which is not kept. */
   placesToSave?: Place[];
 }

@@ -7,7 +7,7 @@ import { ENGLISH_REASONS } from './english';
 import { FRENCH_REASONS } from './french';
 
 /** The model's evidence, or the fallback's. */
-export type Grounds = Evidence | { kind: 'similarity'; noteIds: string[] };
+export type ReasonEvidence = Evidence | { kind: 'similarity'; noteIds: string[] };
 
 interface FormatOptions {
   language: Language;
@@ -17,7 +17,7 @@ interface FormatOptions {
 }
 
 interface SentenceInput {
-  grounds: Grounds;
+  evidence: ReasonEvidence;
   language: Language;
   variant: 1 | 2;
   favouriteName: string | undefined;
@@ -32,46 +32,47 @@ const translate = createWording({ en: ENGLISH_REASONS, fr: FRENCH_REASONS });
 
 const getNoteName = (id: string) => NOTE_NAMES.get(id) ?? id;
 
-function buildSentence({ grounds, language, variant, favouriteName }: SentenceInput): string {
-  const noteNames = grounds.noteIds.map(getNoteName);
+function buildSentence({ evidence, language, variant, favouriteName }: SentenceInput): string {
+  const noteNames = evidence.noteIds.map(getNoteName);
   const [first, second] = noteNames;
   const notes = second ? translate(language, 'pair', { first, second }) : first;
 
-  if ('favourite' in grounds) {
-    const favourite = translate(language, grounds.favourite.relation, { name: favouriteName });
+  if ('favourite' in evidence) {
+    const favourite = translate(language, evidence.favourite.relation, { name: favouriteName });
     const added =
-      'addedNoteId' in grounds && grounds.addedNoteId && getNoteName(grounds.addedNoteId);
-    return translate(language, `${added ? 'addedNote' : grounds.kind}${variant}`, {
+      'addedNoteId' in evidence && evidence.addedNoteId && getNoteName(evidence.addedNoteId);
+    return translate(language, `${added ? 'addedNote' : evidence.kind}${variant}`, {
       notes,
       favourite,
       added,
     });
   }
-  switch (grounds.kind) {
+  switch (evidence.kind) {
     case 'similarity':
       return translate(language, 'similarity', { notes: noteNames.join(', ') });
     case 'answer':
-      return translate(language, `${grounds.pole}${variant}`, { notes });
+      return translate(language, `${evidence.pole}${variant}`, { notes });
     case 'family':
       return translate(language, `family${variant}`, {
         notes,
-        family: translate(language, `${grounds.family}Family`),
+        family: translate(language, `${evidence.family}Family`),
       });
     default:
-      return translate(language, `${grounds.kind}${variant}`, { notes });
+      return translate(language, `${evidence.kind}${variant}`, { notes });
   }
 }
 
 // Each response would otherwise make up to three slow i18next calls per pick.
 const sentenceCache = new LRUCache<string, string>({ max: 20_000 });
 
-export function formatReason(grounds: Grounds, options: FormatOptions): string {
+export function formatReason(evidence: ReasonEvidence, options: FormatOptions): string {
   const { language, index, getPerfumeName } = options;
   const input: SentenceInput = {
-    grounds,
+    evidence,
     language,
     variant: index % 2 === 0 ? 1 : 2,
-    favouriteName: 'favourite' in grounds ? getPerfumeName(grounds.favourite.perfumeId) : undefined,
+    favouriteName:
+      'favourite' in evidence ? getPerfumeName(evidence.favourite.perfumeId) : undefined,
   };
   const cacheKey = JSON.stringify(input);
   const sentence = sentenceCache.get(cacheKey) ?? buildSentence(input);

@@ -5,7 +5,7 @@ export class Recommendations1799280005000 implements MigrationInterface {
     await runner.query(`
       CREATE TABLE recommendation_sets (
         user_id uuid PRIMARY KEY REFERENCES users,
-        picks jsonb NOT NULL CHECK (jsonb_array_length(picks) <= 12),
+        picks json NOT NULL CHECK (json_array_length(picks) <= 12),
         catalogue_version integer NOT NULL,
         created_at timestamptz NOT NULL
       );

@@ -169,3 +169,14 @@ test.each([
 
   expect(api.requestsTo('GET /me/recommendations')).toHaveLength(initialCount + expectedCount);
 });
+
+test('refetches the picks when a link on another screen selects the mounted tab', async () => {
+  const api = await openPicks();
+  await pressControl('Home', 'tab');
+  await screen.findByText('Fig');
+  api.answer(picking(rose));
+
+  await pressControl(/WDSQ/);
+
+  await expectPicks('Rose');
+});

@@ -1,4 +1,3 @@
-import { useNavigationState } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
@@ -7,22 +6,22 @@ import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import { useToast } from '../../contexts/ToastContext';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsSelectedTab } from '../../hooks/useIsSelectedTab';
 import { useOnline } from '../../hooks/useOnline';
 import { useRecommendations } from '../../hooks/useRecommendations';
-import type { TabScreenProps } from '../../navigation/types';
 import NoPicksYet from './NoPicksYet';
 import PickList from './PickList';
 
-export default function ForYouScreen({ route }: TabScreenProps<'ForYou'>) {
+export default function ForYouScreen() {
   const { t } = useTranslation();
   const toast = useToast();
   const isOnline = useOnline();
   const code = useAccount().data?.scentCode;
-  // Unlike focus, this lasts while a pick is being read, so Back finds the list as it was.
-  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
-  const recommendations = useRecommendations(isCurrentTab);
+  // Not `useIsFocused`, which would refetch the list on returning from a perfume.
+  const isSelectedTab = useIsSelectedTab();
+  const recommendations = useRecommendations(isSelectedTab);
 
-  const refresh = () =>
+  const refreshPicks = () =>
     recommendations
       .refetch({ throwOnError: true })
       .then(() => toast.show(t('discovery.picks.upToDate')), toast.showError);
@@ -38,14 +37,14 @@ export default function ForYouScreen({ route }: TabScreenProps<'ForYou'>) {
     <Screen
       title={t('common.tabs.ForYou')}
       subtitle={t('discovery.picks.subtitle', { identity: t(`taste.identities.${code}.title`) })}
-      onRefresh={refresh}
+      onRefresh={refreshPicks}
       action={
         <IconButton
           icon={RefreshCw}
           label={t('discovery.picks.refresh')}
           busy={recommendations.isFetching}
           disabled={!isOnline}
-          onPress={refresh}
+          onPress={refreshPicks}
           className="-mr-2"
         />
       }

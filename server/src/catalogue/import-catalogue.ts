@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../database/database';
 import { noteSpellings } from './facts';
 import { groupBy } from './group-by';
-import { type ListedPerfume, mergedFacts } from './merging/listings';
+import { type ListedPerfume, mergeFacts } from './merging/listings';
 import { mergeRows } from './merging/merge-rows';
 import { resolveNote } from './notes/resolve-note';
 import {
@@ -38,7 +38,7 @@ function countChanges(before: Map<string, ListedPerfume>, touched: ListedPerfume
   for (const perfume of touched) {
     const old = before.get(perfume.id);
     if (old) {
-      counts[isDeepStrictEqual(mergedFacts(old), mergedFacts(perfume)) ? 'unchanged' : 'updated']++;
+      counts[isDeepStrictEqual(mergeFacts(old), mergeFacts(perfume)) ? 'unchanged' : 'updated']++;
     } else {
       counts.added++;
     }

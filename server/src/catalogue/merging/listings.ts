@@ -23,18 +23,21 @@ export const byTrust = puttingLast(['starter']);
 /** Any spelling is better than one rebuilt from a slug. */
 export const bySpelling = puttingLast(['starter', 'fragrantica']);
 
-/** A source corrects itself, and fills in what the sources before it left out. */
-export function mergedFacts({ listings }: ListedPerfume): Facts {
+/** Each field comes from the earliest source that has it, and there from the newest listing. */
+export function mergeFacts({ listings }: ListedPerfume): Facts {
   if (listings.length === 1) {
     return listings[0].facts;
   }
-  const arrival = ({ source }: Listing) => listings.findIndex(other => other.source === source);
-  const trusted = listings
+  const getSourceIndex = ({ source }: Listing) =>
+    listings.findIndex(other => other.source === source);
+  const factsByPriority = listings
     .toReversed()
-    .sort((one, other) => arrival(one) - arrival(other))
+    .sort((left, right) => getSourceIndex(left) - getSourceIndex(right))
     .sort(byTrust)
     .map(listing => listing.facts);
   const { brand, name } = listings.toSorted(bySpelling)[0].facts;
-  const popularity = Math.max(...trusted.map(facts => facts.popularity ?? 0)) || undefined;
-  return fillIn({ brand, name, popularity }, trusted);
+  const importedListings = listings.filter(({ source }) => source !== 'starter');
+  const popularity =
+    Math.max(0, ...importedListings.map(({ facts }) => facts.popularity ?? 0)) || undefined;
+  return fillIn({ brand, name, popularity }, factsByPriority);
 }

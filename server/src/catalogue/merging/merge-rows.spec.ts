@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { mergedFacts } from './listings';
+import { mergeFacts } from './listings';
 import { mergeRows } from './merge-rows';
 
 function merge(catalogue, [source, ...rows]) {
@@ -17,7 +17,7 @@ function merge(catalogue, [source, ...rows]) {
 }
 
 /** Each import is a source followed by its rows. */
-const perfumesAfter = (...imports) => imports.reduce(merge, []).map(mergedFacts);
+const perfumesAfter = (...imports) => imports.reduce(merge, []).map(mergeFacts);
 
 describe('rows are one perfume', () => {
   it.each([
@@ -103,6 +103,12 @@ describe('the facts of a merged perfume', () => {
     ).toMatchObject([{ name: 'Vesper', accords: ['woody'], year: 2011, popularity: 9 }]);
   });
 
+  it('prefer an imported popularity to a higher starter popularity', () => {
+    expect(
+      perfumesAfter(['starter', { popularity: 9000 }], ['parfumo', { popularity: 40 }]),
+    ).toMatchObject([{ popularity: 40 }]);
+  });
+
   it('follow a source that corrects itself, where an empty cell erases nothing', () => {
     const before = { accords: ['woody'], discontinued: true };
     const after = { accords: ['sweet'], year: 2011 };
@@ -135,7 +141,7 @@ it('keeps every id, and changes nothing when any of the sources is imported agai
   });
   const importOf = source => fc.array(row).map(rows => [source, ...rows]);
   const factsById = catalogue =>
-    Object.fromEntries(catalogue.map(perfume => [perfume.id, mergedFacts(perfume)]));
+    Object.fromEntries(catalogue.map(perfume => [perfume.id, mergeFacts(perfume)]));
 
   fc.assert(
     fc.property(fc.tuple(...['starter', 'own', 'parfumo'].map(importOf)), imports => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type Facts, fillIn, type Source } from '../facts';
 import { groupBy } from '../group-by';
 import type { CatalogueRow, Remark } from '../reading/read-catalogue';
-import { type ListedPerfume, type Listing, mergedFacts } from './listings';
+import { type ListedPerfume, type Listing, mergeFacts } from './listings';
 import { closeness, CONFLICT, nameKey, rowKey } from './match-keys';
 
 interface Merge {
@@ -60,7 +60,7 @@ export function mergeRows(catalogue: ListedPerfume[], source: Source, rows: Cata
     }
   }
 
-  const perfumesByName = groupBy(perfumes, perfume => nameKey(mergedFacts(perfume)));
+  const perfumesByName = groupBy(perfumes, perfume => nameKey(mergeFacts(perfume)));
   for (const [name, newRows] of groupBy(unplaced.values(), row => nameKey(row.facts))) {
     const namesakes = perfumesByName.get(name) ?? [];
     // Vague rows go last, so that they meet every edition they could be.
@@ -90,13 +90,13 @@ interface SameName {
 
 function matchesOf(row: CatalogueRow, { source, newRows, namesakes }: SameName): ListedPerfume[] {
   if (row.identity === null) {
-    return closest(row.facts, namesakes, mergedFacts);
+    return closest(row.facts, namesakes, mergeFacts);
   }
   // A source's URLs or ids stay apart, so a perfume takes one of them at most: the closest.
   const free = namesakes.filter(({ listings }) =>
     listings.every(listing => listing.source !== source || listing.identity === null),
   );
   const wantsRow = (perfume: ListedPerfume) =>
-    closest(mergedFacts(perfume), newRows, rival => rival.facts).every(rival => rival === row);
-  return closest(row.facts, free.filter(wantsRow), mergedFacts);
+    closest(mergeFacts(perfume), newRows, rival => rival.facts).every(rival => rival === row);
+  return closest(row.facts, free.filter(wantsRow), mergeFacts);
 }

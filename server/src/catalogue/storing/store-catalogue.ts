@@ -1,7 +1,7 @@
 import type { Brand } from '../../../../shared/responses/perfumes';
 import type { Queries } from '../../database/queries';
 import { describePerfume } from '../describe-perfume';
-import { type ListedPerfume, mergedFacts } from '../merging/listings';
+import { type ListedPerfume, mergeFacts } from '../merging/listings';
 import { brandKey } from '../merging/match-keys';
 import { mergeBrands } from '../merging/merge-brands';
 import { NOTES } from '../notes/resolve-note';
@@ -18,7 +18,7 @@ async function syncNotes(tx: Queries): Promise<number> {
 }
 
 function perfumeRow(perfume: ListedPerfume, brands: Map<string, Brand>) {
-  const facts = mergedFacts(perfume);
+  const facts = mergeFacts(perfume);
   return {
     id: perfume.id,
     brandId: brands.get(brandKey(facts.brand))?.id,

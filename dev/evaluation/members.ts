@@ -26,17 +26,22 @@ function evaluateSplit(perfumes: CataloguePerfume[], { cases, members }: Split) 
     const taste = buildTaste(model, member);
     const countHit = (ids: string[]) =>
       Number(ids.slice(0, RECOMMENDATION_COUNT).includes(perfumeId));
-    const countHitsByMethod = (excluded: Set<number>): Hits => ({
-      ours: countHit(findNearestPerfumes(model, { ...taste, excluded })),
+    const findNearestIds = (excluded: Set<number>) =>
+      findNearestPerfumes(model, { ...taste, excluded });
+    const countHitsByMethod = (nearestIds: string[], excluded: Set<number>): Hits => ({
+      ours: countHit(nearestIds),
       tfIdf: countHit(rankByTfIdf(getLikedIds(member), excluded)),
       itemKnn: countHit(rankByItemKnn(getRatedIds(member), excluded)),
     });
-    const knownBrandPerfumes = brandMates(model, taste.excluded);
-    const isNewBrand = knownBrandPerfumes.every(perfume => model.ids[perfume] !== perfumeId);
-    const served = pickPerfumes(model, taste, findNearestPerfumes(model, taste));
+    const knownBrandPerfumes = new Set(brandMates(model, taste.excluded));
+    const isNewBrand = [...knownBrandPerfumes].every(perfume => model.ids[perfume] !== perfumeId);
+    const candidateIds = findNearestIds(taste.excluded);
+    const served = pickPerfumes(model, taste, candidateIds);
     return {
-      anyBrand: countHitsByMethod(taste.excluded),
-      newBrand: isNewBrand ? countHitsByMethod(new Set(knownBrandPerfumes)) : null,
+      anyBrand: countHitsByMethod(candidateIds, taste.excluded),
+      newBrand: isNewBrand
+        ? countHitsByMethod(findNearestIds(knownBrandPerfumes), knownBrandPerfumes)
+        : null,
       served: countHit(served.map(pick => pick.perfumeId)),
     };
   });
